@@ -1,0 +1,63 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** A `share` code adds a family member to a vehicle; a `driver` code adds a driver to a company. */
+export type CodeKind = 'share' | 'driver';
+
+export type TabParamList = {
+  Home: undefined;
+  Vehicles: undefined;
+  /** Replaces `Vehicles` for officers. */
+  PlateSearch: { shouldFocusSearch?: boolean } | undefined;
+  Sos: undefined;
+  SosDesk: undefined;
+  Notices: undefined;
+  Me: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  Register: undefined;
+  PasswordReset: { identifier?: string } | undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Tracking: { vehicleId: string };
+  VehicleFile: { vehicleId: string };
+  /** Without `vehicleId`, the form creates a vehicle. */
+  VehicleForm: { vehicleId?: string } | undefined;
+  Playback: { vehicleId: string };
+  Alarms: { vehicleId?: string } | undefined;
+  AlarmDetail: { alarmId: string };
+  Share: { vehicleId: string };
+  Join: { kind: CodeKind };
+  Geofences: undefined;
+  /** Without `geofenceId`, the editor creates a geofence. */
+  GeofenceEditor: { geofenceId?: string } | undefined;
+  Drivers: undefined;
+  DriverInvitation: undefined;
+  NoticeDetail: { noticeId: string };
+  NoticeCompose: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<keyof StackParamList>
+>;
+
+declare global {
+  // React Navigation reads this interface to type `useNavigation`.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}
