@@ -1,0 +1,1 @@
+export const plateSearch = {} as const;

@@ -1,0 +1,1 @@
+export const vehicleForm = {} as const;

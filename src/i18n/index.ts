@@ -1,0 +1,3 @@
+export { i18n, type Language } from './instance';
+export { LanguageProvider, useLanguage, type LanguagePreference } from './LanguageProvider';
+export { translateError } from './translateError';

@@ -1,0 +1,6 @@
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../translation';
+
+export const errors: Translation<typeof english> = {
+  unknown: '出了点问题，请重试。',
+};

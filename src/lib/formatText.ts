@@ -1,0 +1,18 @@
+/** Upper-cases the first character, for a formatted value that starts a line: "Today". */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts with a middle dot: "Sweeper · Luis Ortega". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The first character of the first and last words of `name`: "DR" for "Dana Reyes". */
+export function formatInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return [initials.shift(), initials.pop()].join('').toUpperCase();
+}

@@ -1,0 +1,10 @@
+export { tones, type ColorName, type Colors, type Tone } from './colors';
+export { durationsMs, floatingShadow, radii, sizes, spacing } from './metrics';
+export {
+  fontAssets,
+  fontFamilies,
+  typography,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
+export { createStyles, darkTheme, lightTheme, useTheme, type Theme } from './useTheme';
