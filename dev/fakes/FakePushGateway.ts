@@ -1,11 +1,11 @@
-import type { PermissionState } from '../src/services/device/permission';
+import type { PermissionState } from '../../src/services/device/permission';
 import type {
   DeviceToken,
   PushChannel,
   PushGateway,
   PushMessage,
-} from '../src/services/device/pushGateway';
-import type { Unsubscribe } from '../src/services/device/types';
+} from '../../src/services/device/pushGateway';
+import type { Unsubscribe } from '../../src/services/device/types';
 
 type MessageHandler = (message: PushMessage) => void;
 
