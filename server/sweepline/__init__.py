@@ -1,0 +1,3 @@
+"""The Sweepline API server."""
+
+__version__ = "1.0.0"

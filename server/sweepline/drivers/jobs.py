@@ -1,0 +1,3 @@
+from sweepline.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,26 @@
+"""The description of a periodic background job."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sweepline.config import Settings
+from sweepline.database import SessionFactory
+
+
+@dataclass(frozen=True)
+class JobContext:
+    settings: Settings
+    session_factory: SessionFactory
+    started_at: datetime
+
+
+@dataclass(frozen=True)
+class Job:
+    """Every worker runs every job, so `run` must be safe to execute concurrently."""
+
+    run: Callable[[JobContext], Awaitable[None]]
+    interval: timedelta
+
+
+CLEANUP_INTERVAL = timedelta(hours=1)

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sweepline.clock import get_current_time
+from sweepline.models.base import Base, CreationTime, UuidPrimaryKey
+
+
+class Geofence(Base):
+    __tablename__ = "geofences"
+
+    id: Mapped[UuidPrimaryKey]
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
+    name: Mapped[str]
+    # [lng, lat] vertices; the first is not repeated at the end.
+    polygon: Mapped[list[list[float]]] = mapped_column(JSONB)
+    updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)

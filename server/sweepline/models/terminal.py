@@ -1,0 +1,13 @@
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sweepline.models.base import Base, CreationTime
+
+
+class Terminal(Base):
+    """A tracking device. Its last record is in the `vehicle_states` row of its vehicle."""
+
+    __tablename__ = "terminals"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    sim_number: Mapped[str | None]
+    installed_at: Mapped[CreationTime]
