@@ -19,6 +19,7 @@ def upgrade() -> None:
     op.create_table(
         "map_features",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("geometry", sa.LargeBinary(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_map_features")),
@@ -245,12 +246,30 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("condition_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("value", sa.Double(), nullable=True),
+        sa.Column("threshold", sa.Double(), nullable=True),
+        sa.Column(
+            "geofence", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "close_reason",
+            sa.Enum(
+                "conditionCleared",
+                "settingsChanged",
+                "administrator",
+                name="alarmclosereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("handled_by", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["handled_by"], ["users.id"], name=op.f("fk_alarms_handled_by"), ondelete="SET NULL"
         ),
@@ -258,6 +277,21 @@ def upgrade() -> None:
             ["vehicle_id"], ["vehicles.id"], name=op.f("fk_alarms_vehicle_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
+    )
+    op.create_index(
+        op.f("ix_alarms_handled_by"),
+        "alarms",
+        ["handled_by"],
+        unique=False,
+        postgresql_where=sa.text("handled_by IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_alarms_raised_at"), "alarms", ["raised_at"], unique=False)
+    op.create_index(op.f("ix_alarms_started_at_id"), "alarms", ["started_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_alarms_type_started_at"), "alarms", ["type", "started_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alarms_vehicle_id_closed_at"), "alarms", ["vehicle_id", "closed_at"], unique=False
     )
     op.create_index(
         "uq_alarms_active",
@@ -277,6 +311,7 @@ def upgrade() -> None:
         sa.Column("heading", sa.SmallInteger(), nullable=True),
         sa.Column("acc_on", sa.Boolean(), nullable=True),
         sa.Column("voltage", sa.Double(), nullable=True),
+        sa.Column("is_outlier", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["vehicle_id"],
             ["vehicles.id"],
@@ -400,6 +435,14 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("speed_kmh", sa.Double(), nullable=True),
         sa.Column("heading", sa.Integer(), nullable=True),
+        sa.Column("trip_departed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_overtime_raised", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column(
+            "is_offline_raised", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("rule_state", sa.JSON(), server_default="{}", nullable=False),
         sa.ForeignKeyConstraint(
             ["vehicle_id"],
             ["vehicles.id"],
@@ -407,10 +450,44 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_vehicle_states")),
+        postgresql_with={"fillfactor": 50},
     )
+    op.create_table(
+        "alarm_actions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "opened",
+                "acknowledged",
+                "reopened",
+                "closed",
+                name="alarmhistorykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_alarm_actions_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alarm_actions_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_actions")),
+    )
+    op.create_index(op.f("ix_alarm_actions_alarm_id"), "alarm_actions", ["alarm_id"], unique=False)
+    op.create_index(op.f("ix_alarm_actions_user_id"), "alarm_actions", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_alarm_actions_user_id"), table_name="alarm_actions")
+    op.drop_index(op.f("ix_alarm_actions_alarm_id"), table_name="alarm_actions")
+    op.drop_table("alarm_actions")
     op.drop_table("vehicle_states")
     op.drop_table("trips")
     op.drop_table("tracked_vehicles")
@@ -423,6 +500,15 @@ def downgrade() -> None:
     op.drop_table("positions")
     op.drop_index(
         "uq_alarms_active", table_name="alarms", postgresql_where=sa.text("state <> 'closed'")
+    )
+    op.drop_index(op.f("ix_alarms_vehicle_id_closed_at"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_type_started_at"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_started_at_id"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_raised_at"), table_name="alarms")
+    op.drop_index(
+        op.f("ix_alarms_handled_by"),
+        table_name="alarms",
+        postgresql_where=sa.text("handled_by IS NOT NULL"),
     )
     op.drop_table("alarms")
     op.drop_index(op.f("ix_vehicles_geofence_id"), table_name="vehicles")
