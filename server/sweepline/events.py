@@ -2,10 +2,10 @@
 
 from collections.abc import Iterable, Sequence
 from enum import StrEnum, auto
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field, TypeAdapter
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -57,6 +57,13 @@ class AccessEvent(Event):
     type: Literal["access"] = "access"
 
 
+class StatusEvent(Event):
+    """The position, last record or active alarms of the vehicles in `audience_ids` changed."""
+
+    type: Literal["status"] = "status"
+    audience: Audience = Audience.VEHICLE_VIEWERS
+
+
 class NotificationEvent(Event):
     type: Literal["notification"] = "notification"
     id: UUID
@@ -65,23 +72,29 @@ class NotificationEvent(Event):
     data: dict[str, str]
 
 
+AnyEvent = ChangeEvent | AccessEvent | StatusEvent | NotificationEvent
+EVENT_ADAPTER: TypeAdapter[AnyEvent] = TypeAdapter(Annotated[AnyEvent, Field(discriminator="type")])
+
+
+def decode_event(payload: str) -> AnyEvent:
+    return EVENT_ADAPTER.validate_json(payload)
+
+
 def encode_event(event: Event) -> list[str]:
+    if event.audience == Audience.EVERYONE:
+        return [event.model_dump_json()]
     ids = event.audience_ids
     chunks = [
         ids[start : start + MAX_AUDIENCE_ID_COUNT]
-        for start in range(0, max(len(ids), 1), MAX_AUDIENCE_ID_COUNT)
+        for start in range(0, len(ids), MAX_AUDIENCE_ID_COUNT)
     ]
     return [event.model_copy(update={"audience_ids": chunk}).model_dump_json() for chunk in chunks]
 
 
-async def publish_payloads(session: AsyncSession, channel: str, payloads: Sequence[str]) -> None:
-    if payloads:
-        await session.execute(NOTIFY_STATEMENT, {"channel": channel, "payloads": payloads})
-
-
 async def publish_events(session: AsyncSession, events: Iterable[Event]) -> None:
     payloads = [payload for event in events for payload in encode_event(event)]
-    await publish_payloads(session, EVENT_CHANNEL, payloads)
+    if payloads:
+        await session.execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
 
 
 async def publish_change(
@@ -95,3 +108,7 @@ async def publish_access_change(
     session: AsyncSession, audience: Audience, audience_ids: Iterable[UUID]
 ) -> None:
     await publish_events(session, [AccessEvent(audience=audience, audience_ids=list(audience_ids))])
+
+
+async def publish_vehicle_changes(session: AsyncSession, vehicle_ids: Iterable[UUID]) -> None:
+    await publish_events(session, [StatusEvent(audience_ids=list(vehicle_ids))])
