@@ -6,7 +6,7 @@ import type {
   SymbolLayerStyle,
 } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection } from 'geojson';
-import type { ComponentProps, ComponentType } from 'react';
+import type { ComponentProps } from 'react';
 
 /** WGS 84, in GeoJSON order. */
 export type Coordinate = [lng: number, lat: number];
@@ -84,10 +84,8 @@ export interface MapInsets {
 }
 
 export interface MapImage {
-  /** An imported PNG file. */
+  /** An imported `@3x` PNG file. */
   asset: number;
-  /** Image pixels per point. */
-  scale: number;
   /** The part that stretches to fit text, in image pixels. */
   stretchArea?: [left: number, top: number, right: number, bottom: number];
 }
@@ -109,18 +107,14 @@ export interface MapProps {
   insets: MapInsets;
   images: Record<string, MapImage>;
   isInteractive: boolean;
-  isDark: boolean;
-  /** Drawn in place of the basemap while it cannot load. */
-  backgroundColor: string;
-  handleColors: { fill: string; border: string };
   /** BCP 47 tag of the basemap labels. */
   locale: string;
   onPress?: (coordinate: Coordinate) => void;
+  /** Receives the viewport at which the pressed cluster splits. */
+  onClusterPress: (expansion: MapViewport) => void;
   onHandleDragEnd?: (index: number, coordinate: Coordinate) => void;
   /** Called when the user starts to move the camera. */
   onGestureStart?: () => void;
   onCameraIdle?: (viewport: MapViewport) => void;
   onStatusChange: (status: MapStatus) => void;
 }
-
-export type MapComponent = ComponentType<MapProps>;
