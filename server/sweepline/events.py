@@ -1,6 +1,6 @@
 """Events that reach every worker's sockets through NOTIFY when their transaction commits."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID

@@ -5,26 +5,14 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import (
-    DateTime,
-    Row,
-    Select,
-    and_,
-    bindparam,
-    case,
-    exists,
-    func,
-    literal_column,
-    or_,
-    select,
-)
+from sqlalchemy import DateTime, Row, Select, and_, bindparam, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sweepline.clock import get_current_time
 from sweepline.geocoding.geocoder import Geocoder
 from sweepline.geocoding.index import Address
 from sweepline.models import Alarm, Vehicle, VehicleState
-from sweepline.models.alarm import AlarmType
+from sweepline.models.alarm import IS_ALARM_ACTIVE, AlarmType
 from sweepline.schemas import ApiModel
 
 OFFLINE_TIMEOUT = timedelta(minutes=10)
@@ -65,9 +53,7 @@ class VehicleStatus(ApiModel):
 
 CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
 
-# A literal, because a prepared statement cannot match a partial index against a parameter.
-IS_ACTIVE_ALARM = Alarm.state != literal_column("'closed'")
-IS_VEHICLE_ALARM = and_(Alarm.vehicle_id == VehicleState.vehicle_id, IS_ACTIVE_ALARM)
+IS_VEHICLE_ALARM = and_(Alarm.vehicle_id == VehicleState.vehicle_id, IS_ALARM_ACTIVE)
 ACTIVE_ALARM_TYPES = (
     select(func.array_agg(aggregate_order_by(Alarm.type, Alarm.started_at.desc())))
     .where(IS_VEHICLE_ALARM)

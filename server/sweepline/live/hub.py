@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
+import asyncpg
 import structlog
 from fastapi import WebSocketException
 from sqlalchemy.exc import SQLAlchemyError
@@ -23,9 +24,9 @@ from sweepline.live.schemas import (
     CloseCode,
     NotificationMessage,
     ReadyMessage,
-    VehicleUpdate,
+    StatusUpdate,
 )
-from sweepline.live.service import Access, load_access, load_vehicle_updates
+from sweepline.live.service import Access, load_access, load_status_updates
 
 # Events that arrive within this interval share one status query and one message per socket.
 DISPATCH_INTERVAL_SECONDS = 0.025
@@ -70,7 +71,7 @@ class LiveHub:
                 self._clients.add_client(client)
         except AuthenticationError as error:
             raise WebSocketException(CloseCode.UNAUTHENTICATED, error.detail) from error
-        except (OSError, SQLAlchemyError) as error:
+        except (OSError, asyncpg.PostgresError, SQLAlchemyError) as error:
             raise WebSocketException(CloseCode.TRY_AGAIN_LATER, UNAVAILABLE_REASON) from error
         client.outbox.add_message(ReadyMessage(server_time=get_current_time()))
         try:
@@ -120,7 +121,7 @@ class LiveHub:
                 for client in self._clients.find_recipients(event):
                     client.outbox.add_message(message)
 
-    def _dispatch_updates(self, updates: dict[UUID, VehicleUpdate]) -> None:
+    def _dispatch_updates(self, updates: dict[UUID, StatusUpdate]) -> None:
         updated_ids = set(updates)
         for client in self._clients:
             if visible_ids := client.access.vehicle_ids & updated_ids:
@@ -139,7 +140,7 @@ class LiveHub:
         async with self._session_factory.begin() as session:
             return await load_access(session, self._settings, token)
 
-    async def _load_updates(self, vehicle_ids: set[UUID]) -> dict[UUID, VehicleUpdate]:
+    async def _load_updates(self, vehicle_ids: set[UUID]) -> dict[UUID, StatusUpdate]:
         viewed_ids = self._clients.filter_viewed_vehicle_ids(vehicle_ids)
         async with self._session_factory() as session:
-            return await load_vehicle_updates(session, self._geocoder, viewed_ids)
+            return await load_status_updates(session, self._geocoder, viewed_ids)

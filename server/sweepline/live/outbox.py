@@ -9,7 +9,7 @@ from uuid import UUID
 from fastapi import WebSocketException
 
 from sweepline.clock import get_current_time
-from sweepline.live.schemas import CloseCode, SocketMessage, VehicleUpdate, VehicleUpdatesMessage
+from sweepline.live.schemas import CloseCode, SocketMessage, StatusUpdate, VehicleUpdatesMessage
 
 MAX_QUEUED_MESSAGE_COUNT = 1000
 MAX_UPDATES_PER_MESSAGE = 500
@@ -23,7 +23,7 @@ class Outbox:
 
     def __init__(self) -> None:
         self._messages: deque[SocketMessage] = deque()
-        self._updates: dict[UUID, VehicleUpdate] = {}
+        self._updates: dict[UUID, StatusUpdate] = {}
         self._close_error: WebSocketException | None = None
         self._has_changed = asyncio.Event()
 
@@ -35,7 +35,7 @@ class Outbox:
         self._messages.append(message)
         self._has_changed.set()
 
-    def add_updates(self, updates: Iterable[VehicleUpdate]) -> None:
+    def add_updates(self, updates: Iterable[StatusUpdate]) -> None:
         for update in updates:
             self._updates[update.id] = update
         self._has_changed.set()

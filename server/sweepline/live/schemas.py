@@ -46,14 +46,14 @@ class HeartbeatMessage(SocketMessage):
     server_time: datetime
 
 
-class VehicleUpdate(VehicleStatus):
+class StatusUpdate(VehicleStatus):
     id: UUID
 
 
 class VehicleUpdatesMessage(SocketMessage):
     type: Literal["vehicleUpdates"] = "vehicleUpdates"
     server_time: datetime
-    updates: list[VehicleUpdate]
+    updates: list[StatusUpdate]
 
 
 class ChangedMessage(SocketMessage):

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sweepline.authentication import authenticate_token
 from sweepline.config import Settings
 from sweepline.geocoding.geocoder import Geocoder
-from sweepline.live.schemas import VehicleUpdate
+from sweepline.live.schemas import StatusUpdate
 from sweepline.models import Vehicle
 from sweepline.models.user import Role
 from sweepline.vehicle_status import add_status_columns, build_status_fields
@@ -38,13 +38,13 @@ async def load_access(session: AsyncSession, settings: Settings, token: str) -> 
     return Access(user.id, user.role, user.company_id, frozenset(vehicle_ids))
 
 
-async def load_vehicle_updates(
+async def load_status_updates(
     session: AsyncSession, geocoder: Geocoder, vehicle_ids: Collection[UUID]
-) -> dict[UUID, VehicleUpdate]:
+) -> dict[UUID, StatusUpdate]:
     if not vehicle_ids:
         return {}
     rows = (await session.execute(SELECT_STATUSES, {"vehicle_ids": list(vehicle_ids)})).all()
     return {
-        row.id: VehicleUpdate(id=row.id, **fields)
+        row.id: StatusUpdate(id=row.id, **fields)
         for row, fields in zip(rows, build_status_fields(rows, geocoder), strict=True)
     }
