@@ -20,12 +20,14 @@ CODE_LENGTH = 8
 USER_GUESS_LIMIT = RateLimit("code_guesses_per_user", 10, timedelta(minutes=15))
 ADDRESS_GUESS_LIMIT = RateLimit("code_guesses_per_address", 100, timedelta(minutes=15))
 
+# Like a plate, a typed code ignores case, character width and separators.
+TypedCode = Annotated[
+    str, Field(min_length=1, max_length=32), NormalizedText, AfterValidator(build_plate_key)
+]
+
 
 class CodeRedemption(ApiModel):
-    # Like a plate, a typed code ignores case, character width and separators.
-    code: Annotated[
-        str, Field(min_length=1, max_length=32), NormalizedText, AfterValidator(build_plate_key)
-    ]
+    code: TypedCode
 
 
 def generate_code() -> str:

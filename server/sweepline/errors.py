@@ -50,7 +50,6 @@ class ErrorCode(StrEnum):
     SOS_ALREADY_HANDLED = auto()
 
     SHARE_LIMIT_REACHED = auto()
-    ALREADY_MEMBER = auto()
 
 
 class FieldError(ApiModel):

@@ -4,7 +4,6 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
 from typing import Annotated, Any
 
 from fastapi import Depends, Query
@@ -41,8 +40,7 @@ async def get_page_request(
 PageDependency = Annotated[PageRequest, Depends(get_page_request)]
 
 
-@cache
-def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
+def build_type_adapter(python_type: type) -> TypeAdapter[Any]:
     return TypeAdapter(Timestamp if python_type is datetime else python_type)
 
 
@@ -54,7 +52,7 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> list[Colum
     try:
         return [
             literal(
-                get_type_adapter(column.type.python_type).validate_python(normalize_text(value)),
+                build_type_adapter(column.type.python_type).validate_python(normalize_text(value)),
                 column.type,
             )
             for column, value in zip(
