@@ -32,13 +32,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
-        "terminals",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("sim_number", sa.Text(), nullable=True),
-        sa.Column("installed_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_terminals")),
-    )
-    op.create_table(
         "geofences",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -62,6 +55,17 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_notices_company_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_table(
+        "terminals",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("sim_number", sa.Text(), nullable=True),
+        sa.Column("installed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_company_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["previous_company_id"], ["companies.id"], name=op.f("fk_terminals_previous_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_terminals")),
     )
     op.create_table(
         "users",
@@ -523,10 +527,10 @@ def downgrade() -> None:
     op.drop_table("auth_tokens")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("terminals")
     op.drop_table("notices")
     op.drop_index(op.f("ix_geofences_company_id"), table_name="geofences")
     op.drop_table("geofences")
-    op.drop_table("terminals")
     op.drop_table("rate_limit_counters")
     op.drop_table("map_features")
     op.drop_table("companies")
