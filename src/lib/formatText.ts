@@ -16,3 +16,13 @@ export function formatInitials(name: string): string {
     .map((word) => Array.from(word)[0]);
   return [initials.shift(), initials.pop()].join('').toUpperCase();
 }
+
+/** "7", or "99+" for a count that would widen its badge. */
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
+/** Counts Unicode code points, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
