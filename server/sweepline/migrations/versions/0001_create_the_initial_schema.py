@@ -45,18 +45,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_geofences_company_id"), "geofences", ["company_id"], unique=False)
     op.create_table(
-        "notices",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=True),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_notices_company_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
-    )
-    op.create_table(
         "terminals",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("sim_number", sa.Text(), nullable=True),
@@ -122,16 +110,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
     op.create_table(
-        "deliveries",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
-    )
-    op.create_index(op.f("ix_deliveries_user_id"), "deliveries", ["user_id"], unique=False)
-    op.create_table(
         "driver_invitations",
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -149,21 +127,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_driver_invitations")),
     )
     op.create_table(
-        "notice_recipients",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Uuid(), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_ref", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_company_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["notice_id"],
-            ["notices.id"],
-            name=op.f("fk_notice_recipients_notice_id"),
-            ondelete="CASCADE",
+            ["company_id"], ["companies.id"], name=op.f("fk_notices_company_id")
         ),
         sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_notice_recipients_user_id"), ondelete="CASCADE"
+            ["sender_company_id"], ["companies.id"], name=op.f("fk_notices_sender_company_id")
         ),
-        sa.PrimaryKeyConstraint("user_id", "notice_id", name=op.f("pk_notice_recipients")),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_notices_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+        sa.UniqueConstraint(
+            "sender_company_id", "client_ref", name=op.f("uq_notices_sender_company_id_client_ref")
+        ),
     )
+    op.create_index(op.f("ix_notices_sent_at"), "notices", ["sent_at"], unique=False)
     op.create_table(
         "password_resets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -305,6 +292,39 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'closed'"),
     )
     op.create_table(
+        "notice_channel_counts",
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("app", "sms", "voice", name="noticechannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("delivered_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_channel_counts_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", "channel", name=op.f("pk_notice_channel_counts")),
+    )
+    op.create_table(
+        "notice_reads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_reads_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notice_reads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "notice_id", name=op.f("pk_notice_reads")),
+    )
+    op.create_table(
         "positions",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -364,16 +384,45 @@ def upgrade() -> None:
         "sos_calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=True),
         sa.Column("client_ref", sa.Uuid(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=True),
-        sa.Column("lng", sa.Double(), nullable=True),
         sa.Column(
             "state",
             sa.Enum("sent", "received", "resolved", name="sosstate", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("alerted_admin_count", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("position_ts", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "position_source",
+            sa.Enum("phone", "terminal", name="positionsource", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("triggered_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("escalation_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by"],
+            ["users.id"],
+            name=op.f("fk_sos_calls_acknowledged_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_sos_calls_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"],
+            ["users.id"],
+            name=op.f("fk_sos_calls_resolved_by"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_sos_calls_user_id"), ondelete="CASCADE"
         ),
@@ -385,6 +434,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sos_calls")),
         sa.UniqueConstraint("user_id", "client_ref", name=op.f("uq_sos_calls_user_id_client_ref")),
+    )
+    op.create_index(
+        op.f("ix_sos_calls_company_id_created_at"),
+        "sos_calls",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sos_calls_escalation_due_at"),
+        "sos_calls",
+        ["escalation_due_at"],
+        unique=False,
+        postgresql_where=sa.text("escalation_due_at IS NOT NULL"),
     )
     op.create_table(
         "terminal_events",
@@ -486,9 +548,81 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_alarm_actions_alarm_id"), "alarm_actions", ["alarm_id"], unique=False)
     op.create_index(op.f("ix_alarm_actions_user_id"), "alarm_actions", ["user_id"], unique=False)
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=True),
+        sa.Column("sos_call_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "push", "sms", "voice", "mail", name="deliverychannel", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Enum("sos", "normal", "bulk", name="deliverypriority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), server_default="", nullable=False),
+        sa.Column("title", sa.Text(), server_default="", nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("data", sa.JSON(), server_default="{}", nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["notices.id"], name=op.f("fk_deliveries_notice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sos_call_id"],
+            ["sos_calls.id"],
+            name=op.f("fk_deliveries_sos_call_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_deliveries_channel_priority_next_attempt_at"),
+        "deliveries",
+        ["channel", "priority", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deliveries_notice_id_channel"),
+        "deliveries",
+        ["notice_id", "channel"],
+        unique=False,
+        postgresql_where=sa.text("notice_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_sos_call_id"),
+        "deliveries",
+        ["sos_call_id"],
+        unique=False,
+        postgresql_where=sa.text("sos_call_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_deliveries_user_id"), "deliveries", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_deliveries_user_id"), table_name="deliveries")
+    op.drop_index(
+        op.f("ix_deliveries_sos_call_id"),
+        table_name="deliveries",
+        postgresql_where=sa.text("sos_call_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_deliveries_notice_id_channel"),
+        table_name="deliveries",
+        postgresql_where=sa.text("notice_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_deliveries_channel_priority_next_attempt_at"), table_name="deliveries")
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_alarm_actions_user_id"), table_name="alarm_actions")
     op.drop_index(op.f("ix_alarm_actions_alarm_id"), table_name="alarm_actions")
     op.drop_table("alarm_actions")
@@ -497,11 +631,19 @@ def downgrade() -> None:
     op.drop_table("tracked_vehicles")
     op.drop_index(op.f("ix_terminal_events_vehicle_id"), table_name="terminal_events")
     op.drop_table("terminal_events")
+    op.drop_index(
+        op.f("ix_sos_calls_escalation_due_at"),
+        table_name="sos_calls",
+        postgresql_where=sa.text("escalation_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_sos_calls_company_id_created_at"), table_name="sos_calls")
     op.drop_table("sos_calls")
     op.drop_index(op.f("ix_share_members_user_id"), table_name="share_members")
     op.drop_table("share_members")
     op.drop_table("share_codes")
     op.drop_table("positions")
+    op.drop_table("notice_reads")
+    op.drop_table("notice_channel_counts")
     op.drop_index(
         "uq_alarms_active", table_name="alarms", postgresql_where=sa.text("state <> 'closed'")
     )
@@ -519,16 +661,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_vehicles_company_id"), table_name="vehicles")
     op.drop_table("vehicles")
     op.drop_table("password_resets")
-    op.drop_table("notice_recipients")
+    op.drop_index(op.f("ix_notices_sent_at"), table_name="notices")
+    op.drop_table("notices")
     op.drop_table("driver_invitations")
-    op.drop_index(op.f("ix_deliveries_user_id"), table_name="deliveries")
-    op.drop_table("deliveries")
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_table("auth_tokens")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("terminals")
-    op.drop_table("notices")
     op.drop_index(op.f("ix_geofences_company_id"), table_name="geofences")
     op.drop_table("geofences")
     op.drop_table("rate_limit_counters")
