@@ -1,3 +1,6 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.models.base import Base, CreationTime
@@ -11,3 +14,5 @@ class Terminal(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     sim_number: Mapped[str | None]
     installed_at: Mapped[CreationTime]
+    # The company that last detached the terminal. `sim_number` is cleared for any other company.
+    previous_company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))

@@ -1,17 +1,16 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Final
 from uuid import UUID
 
-from sqlalchemy import (
-    ForeignKey,
-)
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.clock import get_current_time
 from sweepline.models.base import Base, CreationTime, UuidPrimaryKey
 
 DEFAULT_SPEED_LIMIT_KMH = 60
-DEFAULT_SYSTEM_VOLTS = 12
+DEFAULT_SYSTEM_VOLTS: Final = 12
 
 
 class VehicleType(StrEnum):
