@@ -1,1 +1,19 @@
-export const plateSearch = {} as const;
+export const plateSearch = {
+  title: 'Find a vehicle',
+  hint: 'Type {{count}} or more characters of the plate',
+  placeholder: 'Search by plate',
+  matchCount_one: '{{count}} match',
+  matchCount_other: '{{count}} matches',
+  truncated: 'First {{count}} matches. Type more to narrow them down.',
+  track: 'Track',
+  trackPlate: 'Track {{plate}}',
+  recent: 'Recently tracked',
+  start: {
+    title: 'Track any vehicle',
+    message: 'Any part of the plate will do. Spaces and hyphens don’t matter.',
+  },
+  noMatch: {
+    title: 'No plate matches “{{query}}”',
+    message: 'Check the characters, or try a shorter part of the plate.',
+  },
+} as const;

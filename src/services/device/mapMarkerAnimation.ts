@@ -23,11 +23,14 @@ export function useMarkerAnimation(
   drawFrame: (frame: FeatureCollection) => void,
 ): void {
   const drawnPose = useRef<{ coordinate: Coordinate; heading: number }>(null);
+  const destination = useRef(marker.coordinate);
 
   const startMove = useEffectEvent(() => {
     const { coordinate, heading, waypoints = [], tailStart } = marker;
     const origin = drawnPose.current ?? marker;
-    const durationMs = drawnPose.current ? marker.durationMs : 0;
+    // New waypoints to the same destination only redraw the tail.
+    const isNewDestination = String(coordinate) !== String(destination.current);
+    const durationMs = isNewDestination ? marker.durationMs : 0;
     const path = [...(durationMs > 0 ? [origin.coordinate] : []), ...waypoints, coordinate];
     const startTime = performance.now();
     let frameId = 0;
@@ -46,10 +49,11 @@ export function useMarkerAnimation(
       if (elapsedMs < durationMs) frameId = requestAnimationFrame(advanceFrame);
     }
 
+    destination.current = coordinate;
     advanceFrame();
     return () => cancelAnimationFrame(frameId);
   });
 
   const [lng, lat] = marker.coordinate;
-  useEffect(() => startMove(), [lng, lat, marker.heading]);
+  useEffect(() => startMove(), [lng, lat, marker.heading, marker.waypoints?.length]);
 }
