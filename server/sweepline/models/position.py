@@ -7,6 +7,7 @@ from sqlalchemy import (
     Identity,
     PrimaryKeyConstraint,
     SmallInteger,
+    false,
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +15,8 @@ from sweepline.models.base import Base
 
 
 class Position(Base):
+    """A position as its terminal reported it. A NULL value was not reported."""
+
     __tablename__ = "positions"
     __table_args__ = (
         PrimaryKeyConstraint(
@@ -30,3 +33,4 @@ class Position(Base):
     heading: Mapped[int | None] = mapped_column(SmallInteger)
     acc_on: Mapped[bool | None]
     voltage: Mapped[float | None]
+    is_outlier: Mapped[bool] = mapped_column(server_default=false())

@@ -1,15 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    ForeignKey,
-)
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.models.base import Base
 
 
 class TerminalEvent(Base):
+    """An event that has been handled. The primary key makes a resent event a duplicate."""
+
     __tablename__ = "terminal_events"
 
     terminal_id: Mapped[str] = mapped_column(primary_key=True)

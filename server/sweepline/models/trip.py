@@ -1,15 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    ForeignKey,
-)
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.models.base import Base
 
 
 class Trip(Base):
+    """A period away from the depot."""
+
     __tablename__ = "trips"
 
     vehicle_id: Mapped[UUID] = mapped_column(

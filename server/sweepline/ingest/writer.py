@@ -1,0 +1,70 @@
+"""Group commit: requests that arrive while the database is busy share the next transaction."""
+
+import asyncio
+from collections import deque
+from collections.abc import Sequence
+from itertools import islice
+from typing import Annotated, NamedTuple
+
+from fastapi import Depends, Request
+
+from sweepline.database import SessionFactory
+from sweepline.ingest.schemas import GatewayRecord
+from sweepline.ingest.service import Outcome, ingest_records
+
+# With two, the worker evaluates one batch while PostgreSQL writes the other.
+MAX_CONCURRENT_TRANSACTION_COUNT = 2
+TARGET_GROUP_RECORD_COUNT = 1000
+
+
+class PendingRequest(NamedTuple):
+    records: Sequence[GatewayRecord]
+    outcomes: asyncio.Future[list[Outcome]]
+
+
+class RecordWriter:
+    """One worker's ingest queue. A request that finds it idle is written without delay."""
+
+    def __init__(self, session_factory: SessionFactory) -> None:
+        self._session_factory = session_factory
+        self._queue: deque[PendingRequest] = deque()
+        self._tasks: list[asyncio.Task[None]] = []
+
+    async def write_records(self, records: Sequence[GatewayRecord]) -> list[Outcome]:
+        """Return the outcome of each record after its transaction has committed."""
+        request = PendingRequest(records, asyncio.get_running_loop().create_future())
+        self._queue.append(request)
+        self._tasks = [task for task in self._tasks if not task.done()]
+        if len(self._tasks) < MAX_CONCURRENT_TRANSACTION_COUNT:
+            self._tasks.append(asyncio.create_task(self._drain_queue()))
+        # Cancelling one request must not cancel the future that the shared task completes.
+        return await asyncio.shield(request.outcomes)
+
+    def _take_group(self) -> list[PendingRequest]:
+        group = []
+        record_count = 0
+        while self._queue and record_count < TARGET_GROUP_RECORD_COUNT:
+            group.append(self._queue.popleft())
+            record_count += len(group[-1].records)
+        return group
+
+    async def _drain_queue(self) -> None:
+        while group := self._take_group():
+            records = [record for request in group for record in request.records]
+            try:
+                async with self._session_factory.begin() as session:
+                    outcomes = iter(await ingest_records(session, records))
+            except Exception as error:
+                for request in group:
+                    request.outcomes.set_exception(error)
+            else:
+                for request in group:
+                    request.outcomes.set_result(list(islice(outcomes, len(request.records))))
+
+
+async def get_record_writer(request: Request) -> RecordWriter:
+    writer: RecordWriter = request.app.state.record_writer
+    return writer
+
+
+RecordWriterDependency = Annotated[RecordWriter, Depends(get_record_writer)]
