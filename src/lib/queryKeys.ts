@@ -6,7 +6,7 @@
  *   found and cleared when the user loses access to that vehicle.
  */
 export const queryKeys = {
-  me: ['me'],
+  me: ['account'],
   vehicles: {
     all: ['vehicles'],
     /** Prefix of the queries that hold `VehicleSummary[]`, which socket updates keep current. */
@@ -31,8 +31,8 @@ export const queryKeys = {
     unreadCount: ['alarms', 'unreadCount'],
   },
   sos: {
-    all: ['sos'],
-    list: (filter: string) => ['sos', 'list', filter],
+    all: ['sosCalls'],
+    list: (filter: string) => ['sosCalls', 'list', filter],
   },
   notices: {
     all: ['notices'],
