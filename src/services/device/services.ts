@@ -1,7 +1,5 @@
-import type { ComponentType } from 'react';
-
 import type { Settings } from '../settings';
-import type { MapProps } from './map';
+import type { MapComponent } from './map';
 import type { PushGateway } from './pushGateway';
 import type {
   Clipboard,
@@ -20,7 +18,7 @@ import type {
 /** Everything that touches the device or an outside service. An entry point passes it to `App`. */
 export interface Services {
   settings: Settings;
-  MapView: ComponentType<MapProps>;
+  MapView: MapComponent;
   pushGateway: PushGateway;
   tokenStore: TokenStore;
   location: LocationProvider;
