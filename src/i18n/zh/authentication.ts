@@ -1,4 +1,56 @@
 import type { authentication as english } from '../en/authentication';
 import type { Translation } from '../translation';
 
-export const authentication: Translation<typeof english> = {};
+export const authentication: Translation<typeof english> = {
+  tagline: '车辆尽在眼前，人人平安回家。',
+  fields: {
+    name: '姓名',
+    namePlaceholder: '你的姓名',
+    identifier: '手机号或邮箱',
+    identifierPlaceholder: '你的手机号或邮箱',
+    password: '密码',
+    passwordPlaceholder: '你的密码',
+    newPassword: '新密码',
+    newPasswordHint: '至少 {{minLength}} 个字符',
+    code: '六位验证码',
+  },
+  validation: {
+    nameRequired: '请输入姓名',
+    identifierRequired: '请输入手机号或邮箱',
+    identifierInvalid: '请输入完整的手机号或邮箱地址',
+    passwordRequired: '请输入密码',
+    passwordTooShort: '至少需要 {{minLength}} 个字符',
+    passwordTooLong: '密码过长，请缩短。',
+    codeInvalid: '请输入六位数字',
+  },
+  signIn: {
+    submit: '登录',
+    forgotPassword: '忘记密码？',
+    registerPrompt: '还没有账号？',
+  },
+  register: {
+    title: '注册账号',
+    submit: '注册',
+    nextSteps: '注册之后',
+    driverTitle: '驾驶员',
+    driverMessage: '用邀请码加入你的公司',
+    familyTitle: '家属',
+    familyMessage: '用驾驶员的共享码关注车辆',
+  },
+  passwordReset: {
+    title: '重置密码',
+    requestMessage: '输入账号的手机号或邮箱，我们会向你发送验证码。',
+    sendCode: '发送验证码',
+    smsUnavailable: '暂不支持短信验证码',
+    smsUnavailableMessage: '请改用邮箱，或联系管理员重置密码。',
+    mailUnavailable: '暂不支持邮件验证码',
+    mailUnavailableMessage: '请改用手机号，或联系管理员重置密码。',
+    smsSent: '请查收短信',
+    mailSent: '请查收邮件',
+    sentMessage: '如果 {{identifier}} 已注册，你将收到验证码，10 分钟内有效。',
+    resend: '重新发送验证码',
+    resendCountdown: '{{duration}}后可重新发送',
+    resent: '已重新请求验证码',
+    submit: '保存并登录',
+  },
+};

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { i18n } from '../i18n';
+import { countCharacters } from './formatText';
+
+/** Required, trimmed text. `getRequiredMessage` runs at validation, in the language then in use. */
+export function buildTextSchema(maxLength: number, getRequiredMessage: () => string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, { error: getRequiredMessage })
+    .refine((text) => countCharacters(text) <= maxLength, {
+      error: () => i18n.t('tooLong', { maxLength }),
+    });
+}
