@@ -54,6 +54,3 @@ class NoticeRead(Base):
     notice_id: Mapped[UUID] = mapped_column(
         ForeignKey("notices.id", ondelete="CASCADE"), primary_key=True
     )
-
-
-NoticeRecipient = NoticeRead
