@@ -1,0 +1,3 @@
+from sweepline.cli import cli
+
+cli(prog_name="sweepline")
