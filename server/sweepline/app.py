@@ -20,8 +20,10 @@ from sweepline.geocoding import router as geocoding
 from sweepline.geocoding.geocoder import Geocoder
 from sweepline.geofences import router as geofences
 from sweepline.ingest import router as ingest
+from sweepline.ingest.writer import RecordWriter
 from sweepline.jobs import JobContext
 from sweepline.live import router as live
+from sweepline.live.hub import LiveHub
 from sweepline.notices import router as notices
 from sweepline.playback import router as playback
 from sweepline.scheduler import build_jobs, create_scheduler
@@ -51,12 +53,16 @@ ROUTERS = [
 
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    state = app.state
     async with AsyncExitStack() as stack:
-        stack.push_async_callback(app.state.engine.dispose)
-        async with app.state.session_factory() as session:
-            await app.state.geocoder.refresh(session)
-        context = JobContext(app.state.settings, app.state.session_factory, get_current_time())
-        scheduler = create_scheduler(app.state.jobs, context)
+        stack.push_async_callback(state.engine.dispose)
+        async with state.session_factory() as session:
+            await state.geocoder.refresh(session)
+        await stack.enter_async_context(state.live_hub.run_dispatcher())
+        context = JobContext(
+            state.settings, state.senders, state.session_factory, get_current_time()
+        )
+        scheduler = create_scheduler(state.jobs, context)
         scheduler.start()
         stack.callback(scheduler.shutdown)
         yield
@@ -77,6 +83,8 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.geocoder = Geocoder()
+    app.state.live_hub = LiveHub(settings, app.state.session_factory, app.state.geocoder)
+    app.state.record_writer = RecordWriter(app.state.session_factory)
     app.state.jobs = build_jobs(app.state.geocoder)
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)

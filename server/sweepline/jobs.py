@@ -6,11 +6,13 @@ from datetime import datetime, timedelta
 
 from sweepline.config import Settings
 from sweepline.database import SessionFactory
+from sweepline.delivery.senders import Senders
 
 
 @dataclass(frozen=True)
 class JobContext:
     settings: Settings
+    senders: Senders
     session_factory: SessionFactory
     started_at: datetime
 

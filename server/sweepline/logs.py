@@ -26,6 +26,8 @@ def configure_logging() -> None:
     # Libraries log from WARNING: the HTTP client's INFO lines contain the webhook URLs.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("sweepline").setLevel(logging.INFO)
+    # The delivery job outlasts its interval by design, which the scheduler logs as a warning.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     for name in ("uvicorn", "uvicorn.access"):
         uvicorn_logger = logging.getLogger(name)
         # `--no-access-log` removes the handlers of the access logger.

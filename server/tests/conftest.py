@@ -126,8 +126,10 @@ def sign_in(create_client, factory):
 
 
 @pytest.fixture
-def job_context(settings, session_factory):
-    return JobContext(settings, session_factory, started_at=START_TIME - timedelta(hours=1))
+def job_context(settings, senders, session_factory):
+    return JobContext(
+        settings, senders, session_factory, started_at=START_TIME - timedelta(hours=1)
+    )
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 """All tables. Enums and constants are imported from the module of their table."""
 
-from sweepline.models.alarm import Alarm
+from sweepline.models.alarm import Alarm, AlarmAction
 from sweepline.models.auth_token import AuthToken
 from sweepline.models.base import Base
 from sweepline.models.company import Company
@@ -8,7 +8,7 @@ from sweepline.models.delivery import Delivery
 from sweepline.models.driver_invitation import DriverInvitation
 from sweepline.models.geofence import Geofence
 from sweepline.models.map_feature import MapFeature
-from sweepline.models.notice import Notice, NoticeRecipient
+from sweepline.models.notice import Notice, NoticeChannelCount, NoticeRead
 from sweepline.models.password_reset import PasswordReset
 from sweepline.models.position import Position
 from sweepline.models.rate_limit_counter import RateLimitCounter
@@ -24,6 +24,7 @@ from sweepline.models.vehicle_state import VehicleState
 
 __all__ = [
     "Alarm",
+    "AlarmAction",
     "AuthToken",
     "Base",
     "Company",
@@ -32,7 +33,8 @@ __all__ = [
     "Geofence",
     "MapFeature",
     "Notice",
-    "NoticeRecipient",
+    "NoticeChannelCount",
+    "NoticeRead",
     "PasswordReset",
     "Position",
     "RateLimitCounter",
