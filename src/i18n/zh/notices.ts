@@ -1,4 +1,52 @@
 import type { notices as english } from '../en/notices';
 import type { Translation } from '../translation';
 
-export const notices: Translation<typeof english> = {};
+export const notices: Translation<typeof english> = {
+  title: '公告',
+  unreadCount: '{{count}} 条未读',
+  allRead: '已全部读完',
+  unread: '未读',
+  allCompanies: '所有公司',
+  empty: {
+    title: '暂无公告',
+    adminMessage: '通过应用、短信或语音电话通知驾驶员。',
+    message: '指挥中心发布的消息和政策会显示在这里。',
+  },
+  channels: {
+    app: '应用内',
+    sms: '短信',
+    voice: '语音电话',
+  },
+  people_other: '{{count}} 人',
+  drivers_other: '{{count}} 名有手机号的驾驶员',
+  detailTitle: '公告详情',
+  delivery: {
+    title: '送达情况',
+    sending: '发送中',
+    delivered: '已送达',
+    failed: '{{count}} 条失败',
+    noRecipients: '没有接收人',
+    failureExplanation: '失败的消息已多次尝试，不会再次发送。',
+  },
+  compose: {
+    title: '新公告',
+    open: '写公告',
+    titleLabel: '标题',
+    titlePlaceholder: '公告的主题',
+    titleRequired: '请输入标题',
+    bodyLabel: '正文',
+    bodyPlaceholder: '需要大家了解或执行的事项',
+    bodyRequired: '请输入正文',
+    audience: '发送对象',
+    ownCompany: '你的公司',
+    channels: '发送方式',
+    channelRequired: '请至少选择一种发送方式',
+    channelUnavailable: '服务器尚未开通',
+    review: '确认并发送',
+    confirmTitle: '发送这条公告？',
+    confirmMessage: '“{{title}}”将发送给{{audience}}，发送后无法修改或撤回。',
+    confirm: '发送公告',
+    cancel: '继续编辑',
+    sent: '公告已发送',
+  },
+};

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Card, Icon, Text } from '../../components/ui';
+import { useCurrentUser } from '../../context/authentication';
+import { joinDetails } from '../../lib/formatText';
+
+export function ProfileCard({ onPress }: { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const { name, role, companyName } = useCurrentUser();
+
+  return (
+    <Card onPress={onPress} accessibilityHint={onPress && t('editProfile')} style={styles.card}>
+      <Avatar name={name} size={56} />
+      <View style={styles.text}>
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {joinDetails(t(`common:roles.${role}`), role === 'driver' && companyName)}
+        </Text>
+      </View>
+      {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});
