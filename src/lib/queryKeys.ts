@@ -48,5 +48,6 @@ export const queryKeys = {
   drivers: ['drivers'],
   geofences: ['geofences'],
   companies: ['companies'],
+  noticeReach: (companyId: string | null) => ['noticeReach', companyId],
   address: (lat: number, lng: number) => ['address', lat, lng],
 } as const;
