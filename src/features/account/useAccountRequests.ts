@@ -15,13 +15,12 @@ interface AccountRequests {
 export function useAccountRequests(): AccountRequests {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { token, endSession, updateUser } = useAuthentication();
+  const { token, endSession } = useAuthentication();
 
   return {
     async updateProfile(body) {
       const user = await unwrapData(api.PATCH('/me', { body }));
       queryClient.setQueryData(queryKeys.me, user);
-      updateUser(user);
     },
     async changePassword(body) {
       await api.PUT('/me/password', { body });
