@@ -39,4 +39,4 @@ async def import_map(session: AsyncSession, path: Path) -> None:
 
     road_count = sum(shapely.get_dimensions(feature.geometry) == 1 for feature in features)
     district_count = len(features) - road_count
-    print(f"Imported {road_count:,} roads and {district_count:,} districts from {path.name}")
+    print(f"Imported {path.name}: road_count={road_count}, district_count={district_count}")

@@ -8,7 +8,7 @@ import numpy as np
 import shapely
 from numpy.typing import ArrayLike, NDArray
 
-MAX_ROAD_DISTANCE_METERS = 150
+MAX_ROAD_DISTANCE_METERS = 100
 MAX_PLACE_DISTANCE_METERS = 2_000
 # A larger boundary is a whole city or region, which says less than a nearby neighbourhood's name.
 MAX_LOCAL_BOUNDARY_SQUARE_METERS = 50_000_000
