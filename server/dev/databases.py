@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
+import asyncpg
 from sqlalchemy import make_url
 
 from sweepline.database import open_connection
@@ -27,13 +28,31 @@ async def execute_maintenance_statement(statement: str) -> None:
         await connection.close()
 
 
+async def create_database(database_name: str) -> None:
+    quoted_name = database_name.replace('"', '""')
+    await execute_maintenance_statement(
+        f"""CREATE DATABASE "{quoted_name}" TEMPLATE template0 ENCODING 'UTF8'"""
+    )
+
+
+async def prepare_dev_database() -> str:
+    """Create the database at `DATABASE_URL` if it is missing, migrate it, and return its URL."""
+    try:
+        await (await open_connection(DEV_DATABASE_URL)).close()
+    except asyncpg.InvalidCatalogNameError:
+        database_name = make_url(DEV_DATABASE_URL).database
+        if not database_name:
+            raise
+        await create_database(database_name)
+    await asyncio.to_thread(migrate_database, DEV_DATABASE_URL)
+    return DEV_DATABASE_URL
+
+
 @asynccontextmanager
 async def create_temporary_database(name_prefix: str) -> AsyncIterator[str]:
     """Create and migrate a database, yield its URL, and drop it on exit."""
     database_name = f"{name_prefix}_{uuid4().hex[:12]}"
-    await execute_maintenance_statement(
-        f"CREATE DATABASE {database_name} TEMPLATE template0 ENCODING 'UTF8'"
-    )
+    await create_database(database_name)
     try:
         database_url = build_database_url(database_name)
         await asyncio.to_thread(migrate_database, database_url)
