@@ -1,1 +1,33 @@
-export const codes = {} as const;
+export const codes = {
+  card: {
+    qrCode: 'QR code',
+    expiresIn: 'Expires in {{duration}}',
+    expired: 'This code has expired',
+    renew: 'New code',
+    copy: 'Copy code',
+    copied: 'Code copied',
+  },
+  scanner: {
+    permissionTitle: 'Scan with your camera',
+    permissionMessage: 'The camera is used only to read the QR code. Nothing is recorded.',
+    allowCamera: 'Turn on camera',
+    cameraOff: 'Camera access is off',
+    cameraOffMessage: 'Type the code, or allow the camera to scan it.',
+    allow: 'Allow',
+    cameraFailed: 'The camera didn’t start',
+    cameraFailedMessage: 'Type the code instead.',
+    torchOn: 'Turn on torch',
+    torchOff: 'Turn off torch',
+    checking: 'Checking the code…',
+    foreignCode: 'That isn’t a Sweepline code',
+    scanAgain: 'Scan again',
+    typeInstead: 'Enter code instead',
+  },
+  form: {
+    label: 'Code',
+    hint: 'The 8 letters and digits under the QR code',
+    wrongLength: 'A code has 8 letters and digits',
+    submit: 'Join',
+    scanInstead: 'Scan the QR code instead',
+  },
+} as const;

@@ -1,5 +1,7 @@
+import type { ComponentType } from 'react';
+
 import type { Settings } from '../settings';
-import type { MapComponent } from './map';
+import type { MapProps } from './map';
 import type { PushGateway } from './pushGateway';
 import type {
   Clipboard,
@@ -18,7 +20,7 @@ import type {
 /** Everything that touches the device or an outside service. An entry point passes it to `App`. */
 export interface Services {
   settings: Settings;
-  MapView: MapComponent;
+  MapView: ComponentType<MapProps>;
   pushGateway: PushGateway;
   tokenStore: TokenStore;
   location: LocationProvider;
