@@ -5,15 +5,15 @@ export const plateSearch = {
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} matches',
   truncated: 'First {{count}} matches. Type more to narrow them down.',
-  track: 'Track',
   trackPlate: 'Track {{plate}}',
+  trackAgain: 'Track {{plate}} again',
   recent: 'Recently tracked',
   start: {
     title: 'Track any vehicle',
     message: 'Any part of the plate will do. Spaces and hyphens don’t matter.',
   },
   noMatch: {
-    title: 'No plate matches “{{query}}”',
+    title: 'No plate matches “{{plateKey}}”',
     message: 'Check the characters, or try a shorter part of the plate.',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const tracking = {
   title: 'Live tracking',
   mapLabel: 'Map showing {{plate}} and its trail',
+  depotMapLabel: 'Map showing the vehicle’s depot',
   openFile: 'Open the file of {{plate}}',
   recenter: 'Follow the vehicle',
   useHeadingUp: 'Turn the map with the vehicle',
@@ -16,10 +17,8 @@ export const tracking = {
     title: 'Position may be stale',
     message: 'Last update: {{time}} ({{age}})',
   },
-  refreshFailed: {
-    title: 'Couldn’t refresh the position',
-    message: 'Trying again every 10 seconds',
-  },
+  refreshFailed: 'Couldn’t refresh the position',
+  savedPosition: 'Showing the last known position',
   lead: {
     road: {
       heading: 'Heading {{direction}} on',
@@ -65,17 +64,7 @@ export const tracking = {
     copy: 'Copy coordinates',
     copied: 'Coordinates copied',
   },
-  noPosition: {
-    title: 'Waiting for first signal',
-    message: 'The vehicle appears here as soon as its tracker reports a position.',
-  },
-  noTerminal: {
-    title: 'No tracker fitted',
-    message: 'An administrator can add a tracker in the vehicle’s file.',
-  },
-  accessRemoved: {
-    title: 'You can no longer see this vehicle',
-    message: 'It was deleted, or your access was removed.',
-    action: 'Back to map',
-  },
+  noPosition:
+    'The vehicle appears here as soon as its tracker reports a position. The map shows its depot until then.',
+  noTerminal: 'An administrator can add a tracker in the vehicle’s file.',
 } as const;

@@ -7,15 +7,15 @@ export const plateSearch: Translation<typeof english> = {
   placeholder: '按车牌搜索',
   matchCount_other: '{{count}} 个结果',
   truncated: '仅显示前 {{count}} 个结果，继续输入可缩小范围。',
-  track: '追踪',
   trackPlate: '追踪 {{plate}}',
+  trackAgain: '再次追踪 {{plate}}',
   recent: '最近追踪',
   start: {
     title: '追踪任意车辆',
     message: '输入车牌的任意部分即可，空格和连字符不影响搜索。',
   },
   noMatch: {
-    title: '没有包含“{{query}}”的车牌',
+    title: '没有包含“{{plateKey}}”的车牌',
     message: '请检查输入，或尝试更短的车牌片段。',
   },
 };

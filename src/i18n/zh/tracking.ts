@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const tracking: Translation<typeof english> = {
   title: '实时追踪',
   mapLabel: '显示 {{plate}} 及其轨迹的地图',
+  depotMapLabel: '显示车辆所属车场的地图',
   openFile: '打开 {{plate}} 的档案',
   recenter: '跟随车辆',
   useHeadingUp: '车头朝上',
@@ -13,10 +14,8 @@ export const tracking: Translation<typeof english> = {
     title: '位置可能已过时',
     message: '最后更新：{{time}}（{{age}}）',
   },
-  refreshFailed: {
-    title: '无法刷新位置',
-    message: '每 10 秒自动重试',
-  },
+  refreshFailed: '无法刷新位置',
+  savedPosition: '正在显示最后已知位置',
   lead: {
     road: {
       heading: '正向{{direction}}行驶于',
@@ -69,17 +68,6 @@ export const tracking: Translation<typeof english> = {
     copy: '复制坐标',
     copied: '坐标已复制',
   },
-  noPosition: {
-    title: '等待首次信号',
-    message: '定位器上报位置后，车辆会立即显示在这里。',
-  },
-  noTerminal: {
-    title: '未安装定位器',
-    message: '管理员可以在车辆档案中添加定位器。',
-  },
-  accessRemoved: {
-    title: '你已无法查看这辆车',
-    message: '车辆已被删除，或你的查看权限已被移除。',
-    action: '返回地图',
-  },
+  noPosition: '定位器上报位置后，车辆会立即显示在这里。在此之前，地图显示其所属车场。',
+  noTerminal: '管理员可以在车辆档案中添加定位器。',
 };

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, Divider, Icon, Text, Touchable } from '../../components/ui';
+import { joinDetails } from '../../lib/formatText';
+import { formatRelativeTime } from '../../lib/formatTime';
+import { sizes, spacing } from '../../theme';
+import type { VehicleSummary } from '../vehicles/types';
+import { describeLocation } from '../vehicles/vehicleAppearance';
+import { VehicleTile } from '../vehicles/VehicleTile';
+import { splitPlate } from './plateMatch';
+import { useOpenVehicle } from './useOpenVehicle';
+
+interface MatchCardProps {
+  vehicle: VehicleSummary;
+  /** The part of the plate to highlight. */
+  plateKey: string;
+  serverTime: number;
+}
+
+export function MatchCard({ vehicle, plateKey, serverTime }: MatchCardProps): ReactNode {
+  const { t } = useTranslation(['plateSearch', 'vehicles']);
+  const openVehicle = useOpenVehicle();
+  const [before, match, after] = splitPlate(vehicle.plate, plateKey);
+  const updateTime = vehicle.position && formatRelativeTime(vehicle.position.ts, serverTime);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.mainRow}>
+        <Touchable style={styles.identity} onPress={() => openVehicle('VehicleFile', vehicle.id)}>
+          <VehicleTile vehicle={vehicle} />
+          <View style={styles.text}>
+            <Text weight="semibold">
+              {before}
+              <Text weight="semibold" color="primary">
+                {match}
+              </Text>
+              {after}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {joinDetails(t(`vehicles:states.${vehicle.state}`), updateTime)}
+            </Text>
+          </View>
+        </Touchable>
+        <Button
+          isCompact
+          variant="tonal"
+          icon="locate"
+          label={t('vehicles:file.track')}
+          accessibilityLabel={t('trackPlate', { plate: vehicle.plate })}
+          onPress={() => openVehicle('Tracking', vehicle.id)}
+        />
+      </View>
+      <Divider />
+      <View style={styles.addressRow}>
+        <Icon name="location-outline" size={16} color="textSecondary" />
+        <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.text}>
+          {describeLocation(vehicle)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  mainRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  addressRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+});

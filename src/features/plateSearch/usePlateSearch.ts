@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApi } from '../../context/api';
+import { queryKeys } from '../../lib/queryKeys';
+import { unwrapData } from '../../services/api/client';
+import { buildPlateKey } from '../vehicles/plates';
+import type { VehicleSummary } from '../vehicles/types';
+
+export const MIN_SEARCH_LENGTH = 3;
+export const MAX_MATCH_COUNT = 20;
+/** The socket covers only tracked vehicles, so the matches are polled. */
+export const MATCH_REFRESH_INTERVAL_MS = 15_000;
+
+export function filterByPlateKey(vehicles: VehicleSummary[], plateKey: string): VehicleSummary[] {
+  return vehicles.filter(({ plate }) => buildPlateKey(plate).includes(plateKey));
+}
+
+/** Searches on every keystroke. A newer `plateKey` cancels the request in flight. */
+export function usePlateSearch(plateKey: string): UseQueryResult<VehicleSummary[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.vehicles.search(plateKey),
+    queryFn: async ({ signal }) => {
+      const query = { plate: plateKey, limit: MAX_MATCH_COUNT };
+      return (await unwrapData(api.GET('/vehicles', { params: { query }, signal }))).items;
+    },
+    // The earlier results that still match stay on screen, so that typing does not flicker.
+    placeholderData: (previousMatches = []) => {
+      const remainingMatches = filterByPlateKey(previousMatches, plateKey);
+      return remainingMatches.length > 0 ? remainingMatches : undefined;
+    },
+    enabled: useIsFocused(),
+    refetchInterval: MATCH_REFRESH_INTERVAL_MS,
+  });
+}

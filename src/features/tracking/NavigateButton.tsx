@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmationSheet, showErrorToast, showToast } from '../../components/ui';
+import { useServices } from '../../context/services';
+import { buildNavigationUrl, formatCoordinates } from './navigationUrl';
+import type { Position } from './trail';
+
+/** Hands the position to the device's map app, or offers to copy it if there is none. */
+export function NavigateButton({
+  plate,
+  position,
+}: {
+  plate: string;
+  position: Position;
+}): ReactNode {
+  const { t } = useTranslation('tracking');
+  const { urlOpener, clipboard } = useServices();
+  const [isCopySheetVisible, setIsCopySheetVisible] = useState(false);
+  const coordinates = formatCoordinates(position);
+
+  async function openMapApp(): Promise<void> {
+    const wasOpened = await urlOpener.openUrl(buildNavigationUrl(position, plate));
+    setIsCopySheetVisible(!wasOpened);
+  }
+
+  function copyCoordinates(): void {
+    setIsCopySheetVisible(false);
+    clipboard.copyText(coordinates).then(() => showToast(t('noMapApp.copied')), showErrorToast);
+  }
+
+  return (
+    <>
+      <Button icon="navigate" label={t('navigate')} onPress={() => void openMapApp()} />
+      <ConfirmationSheet
+        isVisible={isCopySheetVisible}
+        title={t('noMapApp.title')}
+        message={t('noMapApp.message', { coordinates })}
+        confirmLabel={t('noMapApp.copy')}
+        onConfirm={copyCoordinates}
+        onClose={() => setIsCopySheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ConnectivityBanner } from '../../components/ConnectivityBanner';
+import { Banner } from '../../components/ui';
+import { useConnectivity } from '../../context/connectivity';
+import { formatAge, formatTimestamp } from '../../lib/formatTime';
+import { floatingShadow, spacing } from '../../theme';
+import { isPositionStale } from '../vehicles/vehicleStates';
+import type { Track } from './useTrack';
+
+export function TrackingBanners({
+  track,
+  serverTime,
+}: {
+  track: Track;
+  serverTime: number;
+}): ReactNode {
+  const { t } = useTranslation(['tracking', 'common']);
+  const { isOnline } = useConnectivity();
+  const position = track.vehicle?.position;
+
+  return (
+    <>
+      <ConnectivityBanner
+        message={position ? t('savedPosition') : undefined}
+        style={styles.banner}
+      />
+      {isOnline && track.error && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t('refreshFailed')}
+          action={{ label: t('common:retry'), onPress: () => void track.refetch() }}
+          style={styles.banner}
+        />
+      )}
+      {position && isPositionStale(position, serverTime) && (
+        <Banner
+          icon="time-outline"
+          title={t('stale.title')}
+          message={t('stale.message', {
+            time: formatTimestamp(position.ts, serverTime),
+            age: formatAge((serverTime - Date.parse(position.ts)) / 1000),
+          })}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { ...floatingShadow, marginTop: spacing.sm, marginHorizontal: spacing.lg },
+});
