@@ -1,0 +1,21 @@
+// Expo transpiles only this file; the hook lets it import another TypeScript file.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { baseConfig } from '../app.config';
+
+// Native builds come from the root project, so its plugins and native settings are not needed.
+const { name, slug, scheme, version, userInterfaceStyle } = baseConfig;
+
+const config: ExpoConfig = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+};
+
+export default config;
