@@ -67,7 +67,7 @@ async def build_offline_summary_pushes(
 
 async def find_mass_outages(
     session: AsyncSession, alarms: Sequence[Alarm]
-) -> dict[UUID, list[UUID]]:
+) -> dict[UUID, Sequence[UUID]]:
     """Return the IDs of newly offline vehicles, by company, where there are too many to push."""
     vehicle_ids = [alarm.vehicle_id for alarm in alarms if alarm.type == AlarmType.OFFLINE]
     if len(vehicle_ids) <= MAX_INDIVIDUAL_OFFLINE_ALARM_COUNT:

@@ -1,7 +1,8 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query
 
 from sweepline.alarms import queries, service
 from sweepline.alarms.queries import AlarmFilter
@@ -56,7 +57,7 @@ async def count_unread_alarms(session: SessionDependency, user: CurrentUser) -> 
     return UnreadAlarmCount(count=await queries.count_unread_alarms(session, user))
 
 
-@router.post("/read", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_alarms_read(user: CurrentUser) -> None:
     user.alarms_read_at = get_current_time()
 

@@ -24,8 +24,8 @@ async def lock_alarm(session: AsyncSession, user: User, alarm_id: UUID) -> Alarm
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"alarm_id={alarm_id} was not found")
-    alarm, company_id = row
-    if not is_company_admin(user, company_id):
+    alarm: Alarm = row.Alarm
+    if not is_company_admin(user, row.company_id):
         raise ForbiddenError(f"alarm_id={alarm_id} belongs to another company")
     return alarm
 

@@ -1,7 +1,7 @@
 """The batch transaction. Its number of statements does not depend on the number of records."""
 
 from collections.abc import Mapping, Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 from enum import Enum, auto
 
 from sqlalchemy import Executable, any_, bindparam
