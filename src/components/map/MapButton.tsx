@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton, type IconName } from '../ui';
-import { useFloatingStyle } from './useFloatingStyle';
+import { useFloatingStyle } from './floatingStyles';
 
 interface MapButtonProps {
   icon: IconName;

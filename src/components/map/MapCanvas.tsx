@@ -68,7 +68,10 @@ export function MapCanvas({
           releaseCamera();
           onGestureStart?.();
         }}
-        onClusterPress={expandCluster}
+        onClusterPress={(expansion) => {
+          expandCluster(expansion);
+          onGestureStart?.();
+        }}
         onStatusChange={setStatus}
       />
       {status !== 'ready' && (

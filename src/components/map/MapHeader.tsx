@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../theme';
 import { COMPACT_FONT_SCALE_LIMIT, Text, Touchable } from '../ui';
 import { MapButton } from './MapButton';
-import { useFloatingStyle } from './useFloatingStyle';
+import { useFloatingStyle } from './floatingStyles';
 
 interface MapHeaderProps extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
   title: string;

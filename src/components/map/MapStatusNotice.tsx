@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MapInsets, MapStatus } from '../../services/device/map';
 import { radii, spacing } from '../../theme';
 import { COMPACT_FONT_SCALE_LIMIT, Icon, Text } from '../ui';
-import { useFloatingStyle } from './useFloatingStyle';
+import { useFloatingStyle } from './floatingStyles';
 
 /** The height of the logo and attribution row. */
 const ATTRIBUTION_HEIGHT = 40;

@@ -34,8 +34,9 @@ export function useCameraControl(
   height: number,
 ): CameraControl {
   const isMotionReduced = useReducedMotion();
-  const [override, setOverride] = useState<{ request?: CameraRequest; camera?: MapCamera }>({});
-  const target = override.request === request ? override.camera : request;
+  const [override, setOverride] = useState<{ request?: CameraRequest; camera?: MapCamera }>();
+  if (override && request && request !== override.request) setOverride(undefined);
+  const target = override ? override.camera : request;
 
   const camera = useMemo(() => {
     if (!target) return undefined;

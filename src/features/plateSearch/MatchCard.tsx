@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Divider, Icon, Text, Touchable } from '../../components/ui';
+import { Button, Card, Divider, Text, Touchable } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
 import { formatRelativeTime } from '../../lib/formatTime';
 import { sizes, spacing } from '../../theme';
 import type { VehicleSummary } from '../vehicles/types';
-import { describeLocation } from '../vehicles/vehicleAppearance';
+import { VehicleAddress } from '../vehicles/VehicleAddress';
 import { VehicleTile } from '../vehicles/VehicleTile';
 import { splitPlate } from './plateMatch';
 import { useOpenVehicle } from './useOpenVehicle';
@@ -53,12 +53,7 @@ export function MatchCard({ vehicle, plateKey, serverTime }: MatchCardProps): Re
         />
       </View>
       <Divider />
-      <View style={styles.addressRow}>
-        <Icon name="location-outline" size={16} color="textSecondary" />
-        <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.text}>
-          {describeLocation(vehicle)}
-        </Text>
-      </View>
+      <VehicleAddress vehicle={vehicle} />
     </Card>
   );
 }
@@ -73,6 +68,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  addressRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
 });

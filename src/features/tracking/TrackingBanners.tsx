@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ConnectivityBanner } from '../../components/ConnectivityBanner';
+import { floatingBannerStyle } from '../../components/map/floatingStyles';
 import { Banner } from '../../components/ui';
 import { useConnectivity } from '../../context/connectivity';
 import { formatAge, formatTimestamp } from '../../lib/formatTime';
-import { floatingShadow, spacing } from '../../theme';
 import { isPositionStale } from '../vehicles/vehicleStates';
 import type { Track } from './useTrack';
 
@@ -25,14 +24,14 @@ export function TrackingBanners({
     <>
       <ConnectivityBanner
         message={position ? t('savedPosition') : undefined}
-        style={styles.banner}
+        style={floatingBannerStyle}
       />
       {isOnline && track.error && (
         <Banner
           icon="alert-circle-outline"
           title={t('refreshFailed')}
           action={{ label: t('common:retry'), onPress: () => void track.refetch() }}
-          style={styles.banner}
+          style={floatingBannerStyle}
         />
       )}
       {position && isPositionStale(position, serverTime) && (
@@ -43,13 +42,9 @@ export function TrackingBanners({
             time: formatTimestamp(position.ts, serverTime),
             age: formatAge((serverTime - Date.parse(position.ts)) / 1000),
           })}
-          style={styles.banner}
+          style={floatingBannerStyle}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { ...floatingShadow, marginTop: spacing.sm, marginHorizontal: spacing.lg },
-});

@@ -1,6 +1,13 @@
 import type { ViewStyle } from 'react-native';
 
-import { createStyles, floatingShadow } from '../../theme';
+import { createStyles, floatingShadow, spacing } from '../../theme';
+
+/** For a banner that follows a header above the map. */
+export const floatingBannerStyle: ViewStyle = {
+  ...floatingShadow,
+  marginTop: spacing.sm,
+  marginHorizontal: spacing.lg,
+};
 
 const useStyles = createStyles(({ colors }) => ({
   floating: {

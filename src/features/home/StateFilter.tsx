@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatisticsRow } from '../../components/ui';
+import type { ColorName } from '../../theme';
+import type { VehicleState, VehicleSummary } from '../vehicles/types';
+import { countVehiclesByState } from '../vehicles/vehicleStates';
+
+const STATE_COLORS: [VehicleState, ColorName][] = [
+  ['moving', 'inverseSuccess'],
+  ['parked', 'inversePrimary'],
+  ['offline', 'inverseNeutral'],
+  ['alarm', 'inverseError'],
+];
+
+interface StateFilterProps {
+  vehicles: VehicleSummary[];
+  selectedState: VehicleState | undefined;
+  onToggle: (state: VehicleState) => void;
+}
+
+export function StateFilter({ vehicles, selectedState, onToggle }: StateFilterProps): ReactNode {
+  const { t } = useTranslation('vehicles');
+  const counts = countVehiclesByState(vehicles);
+  const statistics = STATE_COLORS.map(([state, dotColor]) => ({
+    label: t(`states.${state}`),
+    value: String(counts[state]),
+    dotColor,
+    isSelected: state === selectedState,
+    onPress: () => onToggle(state),
+  }));
+  return <StatisticsRow statistics={statistics} isInverse />;
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow, Text } from '../../components/ui';
+import { joinDetails } from '../../lib/formatText';
+import { formatAge } from '../../lib/formatTime';
+import { useServerTime } from '../../lib/serverClock';
+import { spacing } from '../../theme';
+import type { VehicleSummary } from '../vehicles/types';
+import { VehicleAddress } from '../vehicles/VehicleAddress';
+import { VehicleStateBadge } from '../vehicles/VehicleStateBadge';
+import { VehicleTile } from '../vehicles/VehicleTile';
+
+function PositionAge({ ts }: { ts: string }): ReactNode {
+  const serverTime = useServerTime(1000);
+  return (
+    <Text variant="label" color="textSecondary" isTabular>
+      {formatAge((serverTime - Date.parse(ts)) / 1000)}
+    </Text>
+  );
+}
+
+export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
+  const { t } = useTranslation(['vehicles', 'home']);
+  const navigation = useNavigation();
+  const params = { vehicleId: vehicle.id };
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <VehicleTile vehicle={vehicle} size={48} />
+        <View style={styles.text}>
+          <View style={styles.plateLine}>
+            <Text role="heading" variant="heading">
+              {vehicle.plate}
+            </Text>
+            <VehicleStateBadge vehicle={vehicle} />
+          </View>
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {joinDetails(t(`types.${vehicle.type}`), vehicle.driverName)}
+          </Text>
+        </View>
+      </View>
+      <VehicleAddress vehicle={vehicle}>
+        {vehicle.position && <PositionAge ts={vehicle.position.ts} />}
+      </VehicleAddress>
+      <ButtonRow>
+        <Button
+          icon="locate"
+          label={t('file.track')}
+          onPress={() => navigation.navigate('Tracking', params)}
+        />
+        <Button
+          variant="secondary"
+          label={t('file.playback')}
+          onPress={() => navigation.navigate('Playback', params)}
+        />
+        <Button
+          variant="secondary"
+          label={t('home:details')}
+          onPress={() => navigation.navigate('VehicleFile', params)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  plateLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
