@@ -18,7 +18,7 @@ const PUBLIC_DIRECTORY = path.resolve('dev/public');
 const BASEMAP_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'basemap');
 
 const LAYER_NAMES = ['road', 'road_label', 'water', 'landuse', 'place_label'];
-const PROPERTY_NAMES = ['name', 'class', 'type', 'structure', 'localrank'];
+const PROPERTY_NAMES = ['name', 'class', 'type'];
 const COORDINATE_DECIMALS = 6;
 
 /** Decodes one layer of the tile in `fileName`, which has the form `ZOOM-X-Y.mvt`. */
@@ -40,9 +40,10 @@ function decodeLayer(fileName: string, layerName: string): Feature[] {
   });
 }
 
-/** Neighbouring tiles repeat each other's place labels. */
-function deduplicateByName(features: Feature[]): Feature[] {
-  return [...new Map(features.map((feature) => [feature.properties?.name, feature])).values()];
+/** Drops the city's own label, and the duplicates that neighbouring tiles contain. */
+function selectDistricts(places: Feature[]): Feature[] {
+  const districts = places.filter((place) => place.properties?.type !== 'city');
+  return [...new Map(districts.map((place) => [place.properties?.name, place])).values()];
 }
 
 function roundNumber(_key: string, value: unknown): unknown {
@@ -57,7 +58,7 @@ for (const layerName of LAYER_NAMES) {
     decodeLayer(fileName, layerName),
   );
   const collection = featureCollection(
-    layerName === 'place_label' ? deduplicateByName(features) : features,
+    layerName === 'place_label' ? selectDistricts(features) : features,
   );
   writeFileSync(
     path.join(BASEMAP_DIRECTORY, `${layerName}.geojson`),

@@ -11,6 +11,7 @@ from dev.accounts import ACCOUNTS
 from dev.gateway import post_records
 from dev.seed.companies import SeededRows
 from dev.seed.history import get_earliest_shift_start
+from sweepline.alarms.rules.overtime import MAX_TRIP_DURATION
 from sweepline.alarms.service import handle_alarm
 from sweepline.clock import get_current_time
 from sweepline.models import Alarm, Position, User
@@ -21,7 +22,9 @@ from sweepline.models.alarm import (
     AlarmState,
     AlarmType,
 )
+from sweepline.vehicle_status import OFFLINE_TIMEOUT
 
+TIMEOUTS_BY_ALARM_TYPE = {AlarmType.OFFLINE: OFFLINE_TIMEOUT, AlarmType.OVERTIME: MAX_TRIP_DURATION}
 TAMPERED_PLATE = "CP-6630"
 TAMPER_EVENT_AGE = timedelta(minutes=36)
 # Every past shift is under way this long after the earliest start.
@@ -91,6 +94,13 @@ async def seed_alarm_history(session: AsyncSession, rows: SeededRows) -> None:
             session, rows, sample, TIME_INTO_SHIFT + timedelta(minutes=4 * index)
         )
 
+    # The seed's single run of the alarm job stands for the runs at which these were due.
+    for alarm_type, timeout in TIMEOUTS_BY_ALARM_TYPE.items():
+        await session.execute(
+            update(Alarm)
+            .filter_by(type=alarm_type)
+            .values(started_at=Alarm.condition_since + timeout)
+        )
     # Leave only the alarms of the last 90 minutes unread.
     await session.execute(update(Alarm).values(raised_at=Alarm.started_at))
     await session.execute(

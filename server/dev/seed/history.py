@@ -21,6 +21,7 @@ from sweepline.models import Position, VehicleState
 
 HISTORY_DAY_COUNT = 7
 EARLIEST_SHIFT_START = time(6)
+RETURN_TO_DEPOT_DURATION = timedelta(minutes=20)
 POSITION_COLUMNS_BY_FIELD = {
     "ts": "ts",
     "lat": "lat",
