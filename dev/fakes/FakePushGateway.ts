@@ -1,4 +1,3 @@
-import type { PermissionState } from '../../src/services/device/permission';
 import type {
   DeviceToken,
   PushChannel,
@@ -6,31 +5,21 @@ import type {
   PushMessage,
 } from '../../src/services/device/pushGateway';
 import type { Unsubscribe } from '../../src/services/device/types';
+import { Emitter } from './Emitter';
+import { FakePermissionGate } from './FakePermissionGate';
 
 type MessageHandler = (message: PushMessage) => void;
 
-/** An in-memory `PushGateway` for development and tests. */
-export class FakePushGateway implements PushGateway {
-  permission: PermissionState = 'granted';
-  /** The state that `requestPermission` sets. */
-  permissionResponse: PermissionState = 'granted';
+export class FakePushGateway extends FakePermissionGate implements PushGateway {
   /** Null simulates a build without push credentials. */
   deviceToken: DeviceToken | null = null;
+  /** The notification whose tap started the app. */
+  launchMessage: PushMessage | null = null;
   channelNames: Record<PushChannel, string> | null = null;
   isRegistered = false;
 
-  private messageHandler: MessageHandler | null = null;
-  private tapHandler: MessageHandler | null = null;
-  private launchMessage: PushMessage | null = null;
-
-  async getPermission(): Promise<PermissionState> {
-    return this.permission;
-  }
-
-  async requestPermission(): Promise<PermissionState> {
-    this.permission = this.permissionResponse;
-    return this.permission;
-  }
+  private readonly messages = new Emitter<PushMessage>();
+  private readonly taps = new Emitter<PushMessage>();
 
   async configureChannels(names: Record<PushChannel, string>): Promise<void> {
     this.channelNames = names;
@@ -47,29 +36,22 @@ export class FakePushGateway implements PushGateway {
   }
 
   onMessage(handler: MessageHandler): Unsubscribe {
-    this.messageHandler = handler;
-    return () => {
-      this.messageHandler = null;
-    };
+    return this.messages.subscribe(handler);
   }
 
   onTap(handler: MessageHandler): Unsubscribe {
-    this.tapHandler = handler;
     if (this.launchMessage) handler(this.launchMessage);
     this.launchMessage = null;
-    return () => {
-      this.tapHandler = null;
-    };
+    return this.taps.subscribe(handler);
   }
 
   /** Simulates a push that arrives in the foreground. */
   receiveMessage(message: PushMessage): void {
-    this.messageHandler?.(message);
+    this.messages.emit(message);
   }
 
-  /** Simulates a tap on a system notification. Before the app mounts, this is a cold start. */
+  /** Simulates a tap on a system notification while the app is running. */
   tapMessage(message: PushMessage): void {
-    if (this.tapHandler) this.tapHandler(message);
-    else this.launchMessage = message;
+    this.taps.emit(message);
   }
 }

@@ -5,6 +5,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** A `share` code adds a family member to a vehicle; a `driver` code adds a driver to a company. */
 export type CodeKind = 'share' | 'driver';
 
+export type Depot = { lat: number; lng: number };
+
 export type TabParamList = {
   Home: undefined;
   Vehicles: undefined;
@@ -24,16 +26,21 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Tracking: { vehicleId: string };
   VehicleFile: { vehicleId: string };
-  /** Without `vehicleId`, the form creates a vehicle. */
-  VehicleForm: { vehicleId?: string } | undefined;
-  Playback: { vehicleId: string };
+  /**
+   * Without `vehicleId`, the form creates a vehicle. `DepotPicker` and `GeofenceEditor` return
+   * their results in `depot` and `geofenceId`.
+   */
+  VehicleForm: { vehicleId?: string; depot?: Depot; geofenceId?: string } | undefined;
+  DepotPicker: { depot?: Depot };
+  /** `start`, `end` and `focusTs` are ISO 8601 timestamps. */
+  Playback: { vehicleId: string; start?: string; end?: string; focusTs?: string };
   Alarms: { vehicleId?: string } | undefined;
   AlarmDetail: { alarmId: string };
   Share: { vehicleId: string };
   Join: { kind: CodeKind };
   Geofences: undefined;
-  /** Without `geofenceId`, the editor creates a geofence. */
-  GeofenceEditor: { geofenceId?: string } | undefined;
+  /** Without `geofenceId`, the editor creates a geofence, and its map opens at `depot`. */
+  GeofenceEditor: { geofenceId?: string; depot?: Depot; isForVehicleForm?: boolean } | undefined;
   Drivers: undefined;
   DriverInvitation: undefined;
   NoticeDetail: { noticeId: string };
