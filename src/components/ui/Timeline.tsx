@@ -11,6 +11,8 @@ const MARKER_SIZE = 28;
 export interface TimelineStep {
   title: string;
   detail?: string;
+  /** Text that a user wrote at this step. */
+  note?: string;
   /** A step without a marker has not been reached. */
   marker?: { icon: IconName; tone: Tone };
 }
@@ -19,10 +21,10 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const styles = useStyles();
   return (
     <View>
-      {steps.map(({ title, detail, marker }, index) => {
+      {steps.map(({ title, detail, note, marker }, index) => {
         const hasNextStep = index < steps.length - 1;
         return (
-          <View key={title} accessible style={styles.step}>
+          <View key={index} accessible style={styles.step}>
             <View style={styles.markerColumn}>
               {marker ? (
                 <IconTile {...marker} size={MARKER_SIZE} isRound />
@@ -39,6 +41,11 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
                 <Text variant="label" color="textSecondary">
                   {detail}
                 </Text>
+              ) : null}
+              {note ? (
+                <View style={styles.note}>
+                  <Text variant="label">{note}</Text>
+                </View>
               ) : null}
             </View>
           </View>
@@ -60,5 +67,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { flex: 1, paddingTop: spacing.xxs },
+  note: {
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceVariant,
+  },
   spacedText: { paddingBottom: spacing.lg },
 }));
