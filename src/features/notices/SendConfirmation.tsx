@@ -8,6 +8,7 @@ import {
   RowGroupSkeleton,
   SkeletonGroup,
 } from '../../components/ui';
+import { joinDetails } from '../../lib/formatText';
 import { channelIcons, formatRecipientCount } from './channels';
 import type { ReviewedDraft } from './draft';
 import { useNoticeReach, useSendNotice, type Notice } from './queries';
@@ -45,14 +46,20 @@ export function SendConfirmation({ draft, onSent, onClose }: SendConfirmationPro
       )}
       {reach && (
         <RowGroup>
-          {draft.channels.map((channel) => (
-            <Row
-              key={channel}
-              icon={channelIcons[channel]}
-              title={t(`channels.${channel}`)}
-              subtitle={formatRecipientCount(channel, reach[channel].recipientCount)}
-            />
-          ))}
+          {draft.channels.map((channel) => {
+            const title = t(`channels.${channel}`);
+            const recipients = formatRecipientCount(channel, reach[channel].recipientCount);
+            return (
+              <Row
+                key={channel}
+                accessible
+                aria-label={joinDetails(title, recipients)}
+                icon={channelIcons[channel]}
+                title={title}
+                subtitle={recipients}
+              />
+            );
+          })}
         </RowGroup>
       )}
     </ConfirmationSheet>

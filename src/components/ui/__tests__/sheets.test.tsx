@@ -1,0 +1,103 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+
+import { ConfirmationSheet, OptionSheet } from '..';
+import { advanceTime } from '../../../../test/clock';
+import { renderComponent } from '../../../../test/render';
+
+const ANIMATION_DURATION_MS = 500;
+
+describe('ConfirmationSheet', () => {
+  async function renderSheet(props: Partial<ComponentProps<typeof ConfirmationSheet>> = {}) {
+    const onClose = jest.fn();
+    await renderComponent(
+      <ConfirmationSheet
+        isVisible
+        title="Remove Ana?"
+        message="She loses access."
+        confirmLabel="Remove"
+        onConfirm={jest.fn()}
+        onClose={onClose}
+        {...props}
+      />,
+    );
+    return { onClose };
+  }
+
+  async function pressAndroidBackButton() {
+    fireEvent(screen.getByText('Remove Ana?'), 'requestClose');
+    await advanceTime(ANIMATION_DURATION_MS);
+  }
+
+  it('closes on the Android back button', async () => {
+    const { onClose } = await renderSheet();
+
+    await pressAndroidBackButton();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes on a backdrop tap', async () => {
+    const { onClose } = await renderSheet();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await advanceTime(ANIMATION_DURATION_MS);
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays open while its request is pending', async () => {
+    const { onClose } = await renderSheet({ isPending: true });
+
+    await pressAndroidBackButton();
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('ignores another confirmation while its request is pending', async () => {
+    const onConfirm = jest.fn();
+    await renderSheet({ isPending: true, onConfirm });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+    expect(onConfirm).not.toHaveBeenCalled();
+  });
+});
+
+describe('OptionSheet', () => {
+  const options = [
+    { value: null, title: 'No driver' },
+    { value: 'driver-1', title: 'Luis Ortega' },
+  ];
+
+  it('checks the option whose value is null', async () => {
+    await renderComponent(
+      <OptionSheet
+        isVisible
+        options={options}
+        selectedValue={null}
+        onSelect={jest.fn()}
+        onClose={jest.fn()}
+      />,
+    );
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/No driver/);
+  });
+
+  it('closes before it reports the selection', async () => {
+    const events: (string | null)[] = [];
+    await renderComponent(
+      <OptionSheet
+        isVisible
+        options={options}
+        onSelect={(value) => events.push(value)}
+        onClose={() => events.push('closed')}
+      />,
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: 'Luis Ortega' }));
+    await advanceTime(ANIMATION_DURATION_MS);
+
+    expect(events).toEqual(['closed', 'driver-1']);
+  });
+});
