@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.authentication import Admin
@@ -11,16 +11,10 @@ from sweepline.clock import get_current_time
 from sweepline.codes import generate_code
 from sweepline.drivers.service import lock_user, publish_membership_change
 from sweepline.errors import ConflictError, ErrorCode, NotFoundError
-from sweepline.models import Company, DriverInvitation, User
+from sweepline.models import Company, DriverInvitation
 from sweepline.models.user import Role
 
 INVITATION_LIFETIME = timedelta(days=7)
-
-IS_CREATOR_STILL_ADMIN = exists().where(
-    User.id == DriverInvitation.created_by,
-    User.role == Role.ADMIN,
-    User.company_id == DriverInvitation.company_id,
-)
 
 
 def create_invitation(session: AsyncSession, admin: Admin) -> DriverInvitation:
@@ -41,7 +35,6 @@ async def consume_invitation(session: AsyncSession, code: str) -> UUID:
         .where(
             DriverInvitation.code == code,
             DriverInvitation.expires_at > get_current_time(),
-            IS_CREATOR_STILL_ADMIN,
         )
         .returning(DriverInvitation.company_id)
     )

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -27,11 +26,15 @@ class GeofenceUpdate(ApiModel):
     polygon: PolygonInput | None = None
 
 
+class GeofenceVehicle(ApiModel):
+    id: UUID
+    plate: str
+
+
 class GeofenceSchema(ApiModel):
     """`polygon` holds [lng, lat] vertices; the first is not repeated at the end."""
 
     id: UUID
     name: str
     polygon: list[Vertex]
-    vehicle_count: int
-    updated_at: datetime
+    vehicles: list[GeofenceVehicle]

@@ -1,14 +1,12 @@
 """Creating and updating vehicles."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sweepline.database import get_violated_constraint
+from sweepline.clock import get_current_time
+from sweepline.conflicts import report_field_conflicts
 from sweepline.errors import ConflictError, ErrorCode, InvalidInputError
 from sweepline.models import Geofence, User, Vehicle
 from sweepline.models.user import Role
@@ -18,25 +16,11 @@ from sweepline.vehicles.terminals import replace_terminal, update_terminal_detai
 
 TERMINAL_FIELDS = {"terminal_id", "sim_number", "installed_at"}
 
-CONFLICTS_BY_CONSTRAINT = {
+FIELD_AND_CODE_BY_CONSTRAINT = {
     "uq_vehicles_plate_key": ("plate", ErrorCode.PLATE_TAKEN),
     "uq_vehicles_terminal_id": ("terminalId", ErrorCode.TERMINAL_TAKEN),
     "uq_vehicles_driver_id": ("driverId", ErrorCode.DRIVER_TAKEN),
 }
-
-
-@asynccontextmanager
-async def report_field_conflicts(session: AsyncSession) -> AsyncIterator[None]:
-    """Flush the enclosed writes, and convert a unique violation to a `ConflictError`."""
-    try:
-        yield
-        await session.flush()
-    except IntegrityError as error:
-        constraint = get_violated_constraint(error)
-        if constraint not in CONFLICTS_BY_CONSTRAINT:
-            raise
-        field, code = CONFLICTS_BY_CONSTRAINT[constraint]
-        raise ConflictError(f"Another vehicle has this {field}", code=code, field=field) from error
 
 
 async def check_driver(session: AsyncSession, company_id: UUID, driver_id: UUID) -> None:
@@ -73,12 +57,13 @@ async def save_vehicle(
     if body.geofence_id is not None:
         await check_geofence(session, vehicle.company_id, body.geofence_id)
 
-    async with report_field_conflicts(session):
-        for name, value in body.model_dump(
-            exclude=TERMINAL_FIELDS, exclude_unset=True, by_alias=False
-        ).items():
+    column_values = body.model_dump(exclude=TERMINAL_FIELDS, exclude_unset=True, by_alias=False)
+    async with report_field_conflicts(session, FIELD_AND_CODE_BY_CONSTRAINT):
+        for name, value in column_values.items():
             setattr(vehicle, name, value)
         vehicle.plate_key = build_plate_key(vehicle.plate)
+        # Set explicitly, because an edit of the terminal's details changes no other column.
+        vehicle.updated_at = get_current_time()
         if "terminal_id" in body.model_fields_set and body.terminal_id != vehicle.terminal_id:
             await replace_terminal(session, vehicle, body.terminal_id)
         await update_terminal_details(session, vehicle, body)

@@ -2,8 +2,9 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
+from sweepline.accounts.roles import change_role
 from sweepline.codes import USER_GUESS_LIMIT
 from sweepline.drivers.jobs import delete_expired_invitations
 from sweepline.models import DriverInvitation, User
@@ -72,9 +73,7 @@ async def test_code_expires_after_7_days(clock, code, family_client, age, expect
 
 
 async def test_code_of_a_former_admin_is_invalid(session, admin, code, family_client):
-    await session.execute(
-        update(User).filter_by(id=admin.id).values(role=Role.FAMILY, company_id=None)
-    )
+    await change_role(session, await session.get_one(User, admin.id), Role.FAMILY, None)
     await session.commit()
 
     assert (await redeem_code(family_client, code)).json()["code"] == "code_invalid"

@@ -33,7 +33,7 @@ async def test_created_geofence_is_listed(admin_client):
 
     [item] = await list_geofences(admin_client)
     assert response.status_code == 201
-    assert (item["name"], item["polygon"], item["vehicleCount"]) == ("Loop", TRIANGLE, 0)
+    assert (item["name"], item["polygon"], item["vehicles"]) == ("Loop", TRIANGLE, [])
 
 
 async def test_list_has_only_the_companys_geofences_sorted_by_name(factory, company, admin_client):
@@ -46,15 +46,28 @@ async def test_list_has_only_the_companys_geofences_sorted_by_name(factory, comp
     assert names == ["Gold Coast", "West Loop"]
 
 
-async def test_vehicle_count_includes_only_vehicles_that_use_the_geofence(
+async def test_geofence_lists_only_the_vehicles_that_use_it(
     factory, company, geofence, admin_client
 ):
-    for geofence_id in (geofence.id, geofence.id, None):
-        await factory.create_vehicle(company, geofence_id=geofence_id)
+    vehicle = await factory.create_vehicle(company, geofence_id=geofence.id)
+    await factory.create_vehicle(company)
 
     [item] = await list_geofences(admin_client)
 
-    assert item["vehicleCount"] == 2
+    assert item["vehicles"] == [{"id": str(vehicle.id), "plate": vehicle.plate}]
+
+
+async def test_duplicate_name_in_the_company_conflicts(geofence, admin_client):
+    response = await post_geofence(admin_client, name=geofence.name)
+
+    assert response.status_code == 409
+    assert get_field_errors(response) == {"name": "geofence_name_taken"}
+
+
+async def test_another_companys_geofence_name_is_available(factory, admin_client):
+    await factory.create_geofence(await factory.create_company(), name="Loop")
+
+    assert (await post_geofence(admin_client, name="Loop")).status_code == 201
 
 
 async def test_repeated_and_closing_vertices_are_dropped(admin_client):

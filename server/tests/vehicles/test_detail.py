@@ -2,16 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from sweepline.clock import get_current_time
+from tests.support.positions import report_position
 
 
 async def get_detail(client, vehicle):
     return (await client.get(f"/vehicles/{vehicle.id}")).raise_for_status().json()
-
-
-async def send_heartbeat(gateway_client, vehicle, **fields):
-    record = {"terminalId": vehicle.terminal_id, "ts": get_current_time().isoformat(), **fields}
-    (await gateway_client.post("/gateway/positions", json=record)).raise_for_status()
 
 
 @pytest.fixture
@@ -90,13 +85,13 @@ async def test_terminal_is_offline_before_its_first_record(vehicle, admin_client
 async def test_terminal_status_follows_the_age_of_the_last_record(
     clock, vehicle, admin_client, gateway_client, age_seconds, expected_status
 ):
-    await send_heartbeat(gateway_client, vehicle)
+    await report_position(gateway_client, vehicle)
     clock.shift(timedelta(seconds=age_seconds))
 
     assert (await get_detail(admin_client, vehicle))["terminal"]["status"] == expected_status
 
 
 async def test_terminal_is_removed_after_a_tamper_event(vehicle, admin_client, gateway_client):
-    await send_heartbeat(gateway_client, vehicle, event="tamper")
+    await report_position(gateway_client, vehicle, event="tamper")
 
     assert (await get_detail(admin_client, vehicle))["terminal"]["status"] == "removed"

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sweepline.clock import get_current_time
 from sweepline.models import Position
 from sweepline.models.user import Role
+from tests.support.positions import report_position
 from tests.support.responses import get_field_errors
 
 SIM_NUMBER = "89012600000000000042"
@@ -14,11 +15,6 @@ SIM_NUMBER = "89012600000000000042"
 @pytest.fixture
 def patch_vehicle(admin_client):
     return lambda vehicle, **body: admin_client.patch(f"/vehicles/{vehicle.id}", json=body)
-
-
-async def send_position(gateway_client, terminal_id, lat):
-    record = {"terminalId": terminal_id, "ts": get_current_time().isoformat(), "lng": -87.6}
-    return await gateway_client.post("/gateway/positions", json={**record, "lat": lat})
 
 
 async def test_sim_number_and_install_date_are_stored(admin_client, vehicle_body):
@@ -46,7 +42,8 @@ async def test_null_terminal_id_detaches_the_terminal(vehicle, patch_vehicle):
 async def test_record_of_a_detached_terminal_is_rejected(vehicle, patch_vehicle, gateway_client):
     await patch_vehicle(vehicle, terminalId=None)
 
-    response = await send_position(gateway_client, vehicle.terminal_id, lat=41.9)
+    record = {"terminalId": vehicle.terminal_id, "ts": get_current_time().isoformat()}
+    response = await gateway_client.post("/gateway/positions", json=record)
 
     assert len(response.json()["rejectedRecords"]) == 1
 
@@ -74,12 +71,12 @@ async def test_moving_a_terminal_moves_no_positions(
     session, clock, factory, company, vehicle, patch_vehicle, gateway_client
 ):
     other_vehicle = await factory.create_vehicle(company)
-    await send_position(gateway_client, vehicle.terminal_id, lat=41.9)
+    await report_position(gateway_client, vehicle, lat=41.9)
     clock.shift(timedelta(hours=1))
 
     await patch_vehicle(vehicle, terminalId=None)
     await patch_vehicle(other_vehicle, terminalId=vehicle.terminal_id)
-    await send_position(gateway_client, vehicle.terminal_id, lat=41.8)
+    await report_position(gateway_client, vehicle, lat=41.8)
 
     rows = await session.execute(select(Position.vehicle_id, Position.lat).order_by(Position.ts))
     assert rows.all() == [(vehicle.id, 41.9), (other_vehicle.id, 41.8)]

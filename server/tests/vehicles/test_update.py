@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import func, select
 
-from sweepline.clock import get_current_time
 from sweepline.models import Alarm, Position, Trip
 from sweepline.models.user import Role
+from tests.support.positions import report_position
 from tests.support.responses import get_field_errors
 
 
@@ -98,10 +98,7 @@ async def test_deleted_vehicle_is_not_found(admin_client, vehicle_url):
 async def test_delete_removes_the_history(
     session, vehicle, admin_client, gateway_client, vehicle_url, model
 ):
-    record = {"ts": get_current_time().isoformat(), "lat": 41.9, "lng": -87.6, "event": "tamper"}
-    await gateway_client.post(
-        "/gateway/positions", json={"terminalId": vehicle.terminal_id, **record}
-    )
+    await report_position(gateway_client, vehicle, lat=41.9, event="tamper")
     select_row_count = select(func.count()).select_from(model)
     assert await session.scalar(select_row_count) == 1
 
