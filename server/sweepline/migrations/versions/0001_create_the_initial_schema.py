@@ -42,8 +42,8 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_geofences_company_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_geofences")),
+        sa.UniqueConstraint("company_id", "name", name=op.f("uq_geofences_company_id_name")),
     )
-    op.create_index(op.f("ix_geofences_company_id"), "geofences", ["company_id"], unique=False)
     op.create_table(
         "terminals",
         sa.Column("id", sa.Text(), nullable=False),
@@ -669,7 +669,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("terminals")
-    op.drop_index(op.f("ix_geofences_company_id"), table_name="geofences")
     op.drop_table("geofences")
     op.drop_table("rate_limit_counters")
     op.drop_table("map_features")
