@@ -1,4 +1,50 @@
 import type { playback as english } from '../en/playback';
 import type { Translation } from '../translation';
 
-export const playback: Translation<typeof english> = {};
+export const playback: Translation<typeof english> = {
+  title: '轨迹回放',
+  mapLabel: '行驶轨迹地图',
+  followVehicle: '跟随车辆',
+  showWholeRoute: '显示完整轨迹',
+  play: '播放',
+  pause: '暂停',
+  rateLabel: '播放速度',
+  scrubberLabel: '回放时间',
+  stoppedFor: '停留 {{duration}}',
+  gap: { title: '无信号', message: '这段轨迹没有记录' },
+  totals: { distance: '里程', driving: '行驶时长', stops: '停留' },
+  stopList: {
+    open: '查看停留点',
+    title: '停留点',
+    titleWithAlarms: '停留点和报警',
+    hint: '停车 5 分钟及以上记为停留，点按可跳到该时刻。',
+    empty: '该时段内没有 5 分钟及以上的停留。',
+    alarm: '报警',
+  },
+  period: {
+    title: '选择时段',
+    change: '更改时段：{{period}}',
+    today: '今天',
+    yesterday: '昨天',
+    date: '选择日期',
+    range: '设置起止时间',
+    custom: '自定义',
+  },
+  range: {
+    title: '起止时间',
+    start: { label: '开始', date: '开始日期', time: '开始时间' },
+    end: { label: '结束', date: '结束日期', time: '结束时间' },
+    hint: '每次最多可回放 {{dayCount}} 天。',
+    tooLong: '请选择不超过 {{dayCount}} 天的时段。',
+    reversed: '结束时间必须晚于开始时间。',
+    confirm: '查看轨迹',
+  },
+  empty: {
+    title: '该时段内没有行程',
+    parkedTitle: '车辆一直停放',
+    noPositions: '定位器没有上报位置。',
+    noMovement: '定位器只在同一地点短暂上报过位置。',
+    beforeJoining: '你可以查看加入（{{time}}）之后的行程。',
+    action: '选择其他时段',
+  },
+};

@@ -1,0 +1,20 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { capitalizeText } from '../../lib/formatText';
+import { formatDayAndTime, formatTime, type Timestamp } from '../../lib/formatTime';
+import { getServerTime } from '../../lib/serverClock';
+import type { Playback } from './types';
+
+/** "Yesterday, 7:02 – 12:01" or "3 Jan, 22:00 – 4 Jan, 6:00". */
+export function formatTimeRange(start: Timestamp, end: Timestamp): string {
+  const now = getServerTime();
+  const endText = isSameDay(start, end) ? formatTime(end) : formatDayAndTime(end, now);
+  return capitalizeText(`${formatDayAndTime(start, now)} – ${endText}`);
+}
+
+/** "9:48", or "3 Jan, 9:48" if the route covers more than one day. */
+export function formatRouteTime({ positions }: Playback, timestamp: Timestamp): string {
+  return isSameDay(positions[0]!.ts, positions.at(-1)!.ts)
+    ? formatTime(timestamp)
+    : capitalizeText(formatDayAndTime(timestamp, getServerTime()));
+}
