@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing } from '../../theme';
+import { Rings } from './Rings';
 import { useBottomPadding } from './useBottomPadding';
-
-const RING_DIAMETERS = [150, 250, 350, 450];
 
 interface PanelProps extends ViewProps {
   /** The screen edge that the panel is attached to. The panel pads that edge's safe area. */
@@ -30,16 +29,10 @@ export function Panel({
 
   return (
     <View {...viewProps} style={[styles.panel, edgeStyle, style]}>
-      {rings && (
-        <View
-          style={[
-            styles.rings,
-            rings === 'corner' ? [styles.cornerRings, { top: paddingTop }] : styles.centerRings,
-          ]}
-        >
-          {RING_DIAMETERS.map((diameter) => (
-            <View key={diameter} style={[styles.ring, { width: diameter, height: diameter }]} />
-          ))}
+      {rings === 'center' && <Rings />}
+      {rings === 'corner' && (
+        <View style={[styles.corner, { top: paddingTop }]}>
+          <Rings />
         </View>
       )}
       {children}
@@ -64,19 +57,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
   },
-  rings: {
+  corner: {
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
+    right: spacing.screen,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     pointerEvents: 'none',
-  },
-  cornerRings: { right: spacing.screen, width: 48, height: 48 },
-  centerRings: { top: 0, right: 0, bottom: 0, left: 0 },
-  ring: {
-    position: 'absolute',
-    borderWidth: 1,
-    borderColor: colors.inverseBorder,
-    borderRadius: radii.full,
-    opacity: 0.6,
   },
 }));

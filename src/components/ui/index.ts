@@ -22,6 +22,7 @@ export { OptionSheet, type SheetOption } from './OptionSheet';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';
 export { LoadError, QueryView } from './QueryView';
+export { Rings } from './Rings';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
