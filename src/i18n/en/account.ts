@@ -11,6 +11,7 @@ export const account = {
   notifications: {
     title: 'Notifications',
     blocked: 'Off in your phone’s settings',
+    blockedMessage: 'Nothing reaches you while Sweepline is closed',
     sosOnly: 'SOS calls still come through',
   },
   language: {

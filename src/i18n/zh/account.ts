@@ -14,6 +14,7 @@ export const account: Translation<typeof english> = {
   notifications: {
     title: '通知',
     blocked: '已在手机设置中关闭',
+    blockedMessage: 'Sweepline 关闭时收不到任何通知',
     sosOnly: '仍会收到 SOS 求救',
   },
   language: {
