@@ -1,3 +1,4 @@
+/* eslint-disable import/no-unresolved -- Metro resolves each name to its @3x file. */
 import alarm from '../../../assets/map/alarm.png';
 import depot from '../../../assets/map/depot.png';
 import end from '../../../assets/map/end.png';

@@ -29,7 +29,7 @@ export function HomePanel({
           <Text role="heading" variant="title" color="inverseText" numberOfLines={1}>
             {vehicleCount > 1
               ? t(role === 'officer' ? 'recentCount' : 'vehicleCount', { count: vehicleCount })
-              : t('welcome', { name: name.split(' ')[0] })}
+              : t('welcome', { name: name.split(' ')[0] ?? name })}
           </Text>
         </View>
         <IconButton

@@ -1,19 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmationSheet, showErrorToast, showToast } from '../../components/ui';
+import {
+  Button,
+  ConfirmationSheet,
+  showErrorToast,
+  showToast,
+  type ButtonProps,
+} from '../../components/ui';
 import { useServices } from '../../context/services';
+import type { Coordinates } from '../../services/device/types';
 import { buildNavigationUrl, formatCoordinates } from './navigationUrl';
-import type { Position } from './trail';
+
+interface NavigateButtonProps extends Partial<
+  Pick<ButtonProps, 'label' | 'variant' | 'isCompact'>
+> {
+  /** Labels the destination in the map app. */
+  plate: string;
+  position: Coordinates;
+}
 
 /** Hands the position to the device's map app, or offers to copy it if there is none. */
 export function NavigateButton({
   plate,
   position,
-}: {
-  plate: string;
-  position: Position;
-}): ReactNode {
+  ...buttonProps
+}: NavigateButtonProps): ReactNode {
   const { t } = useTranslation('tracking');
   const { urlOpener, clipboard } = useServices();
   const [isCopySheetVisible, setIsCopySheetVisible] = useState(false);
@@ -31,7 +43,12 @@ export function NavigateButton({
 
   return (
     <>
-      <Button icon="navigate" label={t('navigate')} onPress={() => void openMapApp()} />
+      <Button
+        icon="navigate"
+        label={t('navigate')}
+        {...buttonProps}
+        onPress={() => void openMapApp()}
+      />
       <ConfirmationSheet
         isVisible={isCopySheetVisible}
         title={t('noMapApp.title')}

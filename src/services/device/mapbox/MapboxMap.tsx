@@ -63,7 +63,7 @@ export function MapboxMap(props: MapProps & { accessToken: string }): ReactNode 
       {marker && <MapboxMarker marker={marker} />}
       {handles?.map((coordinate, index) => (
         <PointAnnotation
-          key={index}
+          key={String(index)}
           id={`handle-${index}`}
           coordinate={coordinate}
           draggable

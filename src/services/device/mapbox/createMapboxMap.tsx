@@ -2,13 +2,8 @@ import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 import type { MapProps } from '../map';
+import { MapWithoutToken } from '../MapWithoutToken';
 import { MapboxMap } from './MapboxMap';
-
-/** Stands in for `MapView`, which crashes on Android when it mounts without a token. */
-function MapWithoutToken({ onStatusChange }: MapProps): ReactNode {
-  useEffect(() => onStatusChange('tokenMissing'), [onStatusChange]);
-  return null;
-}
 
 async function configureMapbox(accessToken: string): Promise<void> {
   await setAccessToken(accessToken);
