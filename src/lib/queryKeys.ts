@@ -38,7 +38,10 @@ export const queryKeys = {
   },
   sos: {
     all: ['sosCalls'],
-    list: (filter: string) => ['sosCalls', 'list', filter],
+    latest: ['sosCalls', 'latest'],
+    open: ['sosCalls', 'open'],
+    resolved: ['sosCalls', 'resolved'],
+    reachability: ['sosCalls', 'reachability'],
   },
   notices: {
     all: ['notices'],

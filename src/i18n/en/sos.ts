@@ -1,1 +1,98 @@
-export const sos = {} as const;
+export const sos = {
+  title: 'Need help?',
+  subtitle: 'Alert the command centre right away',
+  button: {
+    label: 'SOS',
+    idle: 'Press and hold',
+    holding: 'Keep holding · {{seconds}}',
+    instruction: 'Hold for 3 seconds, then confirm',
+    hint: 'Asks you to confirm, then alerts the command centre',
+  },
+  confirmation: {
+    title: 'Send SOS?',
+    message: 'The command centre gets your name, vehicle and location right away.',
+    confirm: 'Send SOS',
+  },
+  vehicle: {
+    assigned: 'Your vehicle',
+    none: 'No vehicle assigned',
+    unknown: 'Vehicle not loaded yet',
+    optional: 'You can still send an SOS',
+  },
+  location: {
+    title: 'Phone location',
+    granted: 'Sent with your call',
+    undetermined: 'Allow it now, so help can find you',
+    denied: 'Off. Your vehicle’s last position is sent instead.',
+    deniedWithoutVehicle: 'Off. Your call won’t say where you are.',
+    ready: 'Ready',
+    allow: 'Allow',
+    settings: 'Settings',
+  },
+  callEmergency: 'Call emergency services',
+  numberCopied: 'The call didn’t start. {{number}} is copied.',
+  status: {
+    sending: {
+      title: 'Sending SOS',
+      message: 'Contacting the command centre. Keep Sweepline open.',
+    },
+    queued: {
+      title: 'SOS queued',
+      message: 'No connection to the command centre yet. If you’re in danger, call now.',
+    },
+    refused: {
+      title: 'Nobody was alerted',
+      message: 'The command centre couldn’t accept your SOS. If you’re in danger, call now.',
+    },
+    noAdmin: {
+      title: 'Nobody was alerted',
+      message: 'Your company has no administrator to answer. If you’re in danger, call now.',
+    },
+    sent: {
+      title: 'SOS sent',
+      message: 'It has reached the command centre. Waiting for someone to respond.',
+    },
+    unanswered: {
+      title: 'No response yet',
+      message: 'Your SOS arrived, but nobody has answered. If you’re in danger, call now.',
+    },
+    received: {
+      title: 'SOS received',
+      message: 'The command centre is handling your call. Keep your phone close.',
+    },
+    resolved: {
+      title: 'SOS resolved',
+      message: 'The command centre has closed your call.',
+    },
+  },
+  keepOpen: 'Keep Sweepline open until it’s sent',
+  offline: 'This status may be out of date',
+  steps: {
+    queuedAt: 'Queued at {{time}}',
+    retrying: 'Trying again in {{seconds}} s',
+    attempting: 'Trying now',
+    sent: 'Sent',
+    sentAt: 'Sent at {{time}}',
+    sentPending: 'Reaches the command centre',
+    alerted_one: '{{count}} administrator alerted',
+    alerted_other: '{{count}} administrators alerted',
+    received: 'Received',
+    receivedAt: 'Received at {{time}}',
+    receivedDetail: 'Someone is handling your call',
+    receivedBy: 'Answered by {{name}}',
+    resolved: 'Resolved',
+    resolvedAt: 'Resolved at {{time}}',
+    resolvedDetail: 'Your call is closed',
+    resolvedBy: 'Closed by {{name}}',
+  },
+  cancellation: {
+    action: 'Cancel SOS',
+    title: 'Cancel this SOS?',
+    message:
+      'Sweepline stops trying to send it. If it already got through, it shows as sent once you’re back online.',
+    confirm: 'Stop sending',
+    keep: 'Keep trying',
+  },
+  sendAnother: 'Send another SOS',
+  openCall: { title: 'Your last SOS is still open', action: 'View' },
+} as const;

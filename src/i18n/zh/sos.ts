@@ -1,4 +1,99 @@
 import type { sos as english } from '../en/sos';
 import type { Translation } from '../translation';
 
-export const sos: Translation<typeof english> = {};
+export const sos: Translation<typeof english> = {
+  title: '需要帮助？',
+  subtitle: '立即向指挥中心求救',
+  button: {
+    label: 'SOS',
+    idle: '按住求救',
+    holding: '继续按住 · {{seconds}}',
+    instruction: '按住 3 秒，然后确认',
+    hint: '确认后向指挥中心求救',
+  },
+  confirmation: {
+    title: '发出求救？',
+    message: '指挥中心会立即收到你的姓名、车辆和位置。',
+    confirm: '发出求救',
+  },
+  vehicle: {
+    assigned: '你的车辆',
+    none: '尚未分配车辆',
+    unknown: '车辆信息尚未加载',
+    optional: '你仍然可以求救',
+  },
+  location: {
+    title: '手机定位',
+    granted: '随求救一起发送',
+    undetermined: '提前允许定位，方便救援人员找到你',
+    denied: '已关闭，将改为发送车辆的最后位置。',
+    deniedWithoutVehicle: '已关闭，求救将不包含你的位置。',
+    ready: '已就绪',
+    allow: '允许',
+    settings: '设置',
+  },
+  callEmergency: '拨打紧急电话',
+  numberCopied: '电话未拨出，已复制号码 {{number}}。',
+  status: {
+    sending: {
+      title: '正在发出求救',
+      message: '正在联系指挥中心，请保持 Sweepline 打开。',
+    },
+    queued: {
+      title: '求救等待发送',
+      message: '暂时无法连接指挥中心。如有危险，请立即拨打紧急电话。',
+    },
+    refused: {
+      title: '未通知到任何人',
+      message: '指挥中心无法受理你的求救。如有危险，请立即拨打紧急电话。',
+    },
+    noAdmin: {
+      title: '未通知到任何人',
+      message: '你的公司没有可响应的管理员。如有危险，请立即拨打紧急电话。',
+    },
+    sent: {
+      title: '求救已发出',
+      message: '已送达指挥中心，正在等待响应。',
+    },
+    unanswered: {
+      title: '暂时无人响应',
+      message: '求救已送达，但还没有人响应。如有危险，请立即拨打紧急电话。',
+    },
+    received: {
+      title: '求救已接收',
+      message: '指挥中心正在处理，请保持手机畅通。',
+    },
+    resolved: {
+      title: '求救已解决',
+      message: '指挥中心已结束本次求救。',
+    },
+  },
+  keepOpen: '发出前请保持 Sweepline 打开',
+  offline: '当前状态可能不是最新的',
+  steps: {
+    queuedAt: '{{time}} 等待发送',
+    retrying: '{{seconds}} 秒后重试',
+    attempting: '正在尝试发送',
+    sent: '发出',
+    sentAt: '{{time}} 已发出',
+    sentPending: '送达指挥中心',
+    alerted_other: '已通知 {{count}} 名管理员',
+    received: '接收',
+    receivedAt: '{{time}} 已接收',
+    receivedDetail: '管理员处理你的求救',
+    receivedBy: '由 {{name}} 响应',
+    resolved: '解决',
+    resolvedAt: '{{time}} 已解决',
+    resolvedDetail: '本次求救结束',
+    resolvedBy: '由 {{name}} 结束',
+  },
+  cancellation: {
+    action: '取消求救',
+    title: '取消本次求救？',
+    message: 'Sweepline 将停止发送。如果求救已经送达，恢复连接后会显示为已发出。',
+    confirm: '停止发送',
+    keep: '继续尝试',
+  },
+  sendAnother: '再次求救',
+  openCall: { title: '上一次求救尚未结束', action: '查看' },
+};

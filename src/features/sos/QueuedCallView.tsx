@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Card, ConfirmationSheet, Timeline } from '../../components/ui';
+import { useConnectivity } from '../../context/connectivity';
+import { useServerTime } from '../../lib/serverClock';
+import { getQueuedCallStatus } from './callStatus';
+import { useSosQueue } from './SosQueueContext';
+import { StatusView } from './StatusView';
+import { buildQueuedCallSteps } from './timelineSteps';
+import type { QueuedCall } from './types';
+
+export function QueuedCallView({ call }: { call: QueuedCall }): ReactNode {
+  const { t } = useTranslation('sos');
+  const { queue } = useSosQueue();
+  const { isOnline } = useConnectivity();
+  const now = useServerTime(1000);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const status = getQueuedCallStatus(call, isOnline);
+  const removeCall = () => queue.removeCall(call.request.clientRef);
+
+  if (status === 'refused') {
+    return (
+      <StatusView status={status}>
+        <Button variant="outlined" label={t('sendAnother')} onPress={removeCall} />
+      </StatusView>
+    );
+  }
+
+  return (
+    <StatusView status={status}>
+      {status === 'queued' && <Banner icon="phone-portrait-outline" title={t('keepOpen')} />}
+      <Card>
+        <Timeline steps={buildQueuedCallSteps(call, now)} />
+      </Card>
+      <Button
+        variant="text"
+        label={t('cancellation.action')}
+        onPress={() => setIsCancelling(true)}
+      />
+      <ConfirmationSheet
+        isVisible={isCancelling}
+        isDestructive
+        title={t('cancellation.title')}
+        message={t('cancellation.message')}
+        confirmLabel={t('cancellation.confirm')}
+        cancelLabel={t('cancellation.keep')}
+        onConfirm={removeCall}
+        onClose={() => setIsCancelling(false)}
+      />
+    </StatusView>
+  );
+}

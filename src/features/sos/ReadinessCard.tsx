@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Button, Row, RowGroup } from '../../components/ui';
+import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
+import type { VehicleSummary } from '../vehicles/types';
+import { vehicleTypeIcons } from '../vehicles/vehicleAppearance';
+
+/** Shows what a call will include. `vehicles` is undefined until it has loaded. */
+export function ReadinessCard({ vehicles }: { vehicles: VehicleSummary[] | undefined }): ReactNode {
+  const { t } = useTranslation('sos');
+  const vehicle = vehicles?.[0];
+
+  return (
+    <RowGroup>
+      {vehicle ? (
+        <Row
+          icon={vehicleTypeIcons[vehicle.type]}
+          title={vehicle.plate}
+          subtitle={t('vehicle.assigned')}
+        />
+      ) : (
+        <Row
+          icon="truck"
+          tone="neutral"
+          title={t(vehicles ? 'vehicle.none' : 'vehicle.unknown')}
+          subtitle={t('vehicle.optional')}
+        />
+      )}
+      <LocationRow hasVehiclePosition={Boolean(vehicle?.position)} />
+    </RowGroup>
+  );
+}
+
+/** The only prompt for location on this screen: a call in progress never asks. */
+function LocationRow({ hasVehiclePosition }: { hasVehiclePosition: boolean }): ReactNode {
+  const { t } = useTranslation('sos');
+  const { location, urlOpener } = useServices();
+  const { permission, requestPermission } = usePermission(location);
+  const rowProps = { icon: 'location', title: t('location.title') } as const;
+
+  if (permission === undefined) return <Row {...rowProps} />;
+  if (permission === 'granted') {
+    return (
+      <Row
+        {...rowProps}
+        subtitle={t('location.granted')}
+        trailing={<Badge tone="success" icon="checkmark" label={t('location.ready')} />}
+      />
+    );
+  }
+
+  const isBlocked = permission === 'blocked';
+  const deniedKey = hasVehiclePosition ? 'location.denied' : 'location.deniedWithoutVehicle';
+  return (
+    <Row
+      {...rowProps}
+      tone="warning"
+      subtitle={t(permission === 'undetermined' ? 'location.undetermined' : deniedKey)}
+      trailing={
+        <Button
+          isCompact
+          variant="tonal"
+          label={t(isBlocked ? 'location.settings' : 'location.allow')}
+          onPress={() => void (isBlocked ? urlOpener.openSettings() : requestPermission())}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { getServerTime } from '../../lib/serverClock';
+import { ApiError } from '../../services/api/errors';
+import type { LocationProvider, Unsubscribe } from '../../services/device/types';
+import type { QueuedCall, SosRequest } from './types';
+
+export const RETRY_INTERVAL_MS = 15_000;
+export const LOCATION_TIMEOUT_MS = 3_000;
+/** After a 401 the call stays stored, and is sent when its user has signed in again. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+function isRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  const { status } = error;
+  return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+}
+
+function getServerTimestamp(): string {
+  return new Date(getServerTime()).toISOString();
+}
+
+/**
+ * Holds one user's unconfirmed call in device storage and sends it until the server responds.
+ * Attempts may overlap, because the server ignores a repeated `clientRef`.
+ */
+export class SosQueue {
+  /** Undefined until device storage has been read. */
+  private call: QueuedCall | null | undefined;
+  private isRunning = false;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly listeners = new Set<() => void>();
+  private readonly storageKey: string;
+
+  constructor(
+    userId: string,
+    private readonly location: LocationProvider,
+    private readonly sendRequest: (request: SosRequest) => Promise<void>,
+  ) {
+    this.storageKey = `sosQueue.${userId}`;
+  }
+
+  getSnapshot = (): QueuedCall | null | undefined => this.call;
+
+  subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async startSending(): Promise<void> {
+    this.isRunning = true;
+    const json = await AsyncStorage.getItem(this.storageKey).catch(console.warn);
+    this.setCall(json ? buildQueuedCall(JSON.parse(json)) : null);
+    await this.sendCall();
+  }
+
+  /** The call stays in storage. */
+  stopSending(): void {
+    this.isRunning = false;
+    clearTimeout(this.retryTimer);
+  }
+
+  async enqueueCall(vehicleId: string | undefined): Promise<void> {
+    if (this.call) return;
+    const request = { clientRef: randomUUID(), triggeredAt: getServerTimestamp(), vehicleId };
+    this.setCall(buildQueuedCall(request));
+    await this.storeRequest(request);
+    await this.sendCall();
+  }
+
+  removeCall(clientRef: string): void {
+    if (this.call?.request.clientRef !== clientRef) return;
+    clearTimeout(this.retryTimer);
+    this.setCall(null);
+    AsyncStorage.removeItem(this.storageKey).catch(console.warn);
+  }
+
+  /** Makes one attempt now and schedules the next. */
+  async sendCall(): Promise<void> {
+    if (!this.isRunning || !this.call || this.call.state === 'refused') return;
+    const { clientRef } = this.call.request;
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.sendCall(), RETRY_INTERVAL_MS);
+    const nextAttemptAt = getServerTime() + RETRY_INTERVAL_MS;
+    this.updateCall(clientRef, { state: 'sending', nextAttemptAt });
+
+    const request = await this.refreshPosition(clientRef);
+    if (!request) return;
+    try {
+      await this.sendRequest(request);
+      this.removeCall(clientRef);
+    } catch (error) {
+      const state = isRefusal(error) ? 'refused' : 'waiting';
+      this.updateCall(clientRef, { state, hasFailed: true });
+    }
+  }
+
+  /** Resolves to null if the call was removed, or the queue stopped, during the lookup. */
+  private async refreshPosition(clientRef: string): Promise<SosRequest | null> {
+    const coordinates = await this.location.getCurrentCoordinates(LOCATION_TIMEOUT_MS);
+    if (!this.isRunning || this.call?.request.clientRef !== clientRef) return null;
+    if (!coordinates) return this.call.request;
+    const request = { ...this.call.request, ...coordinates, positionTs: getServerTimestamp() };
+    this.updateCall(clientRef, { request });
+    void this.storeRequest(request);
+    return request;
+  }
+
+  /** A storage failure, such as a full disk, must not prevent the call. */
+  private async storeRequest(request: SosRequest): Promise<void> {
+    await AsyncStorage.setItem(this.storageKey, JSON.stringify(request)).catch(console.warn);
+  }
+
+  private updateCall(clientRef: string, changes: Partial<QueuedCall>): void {
+    if (this.call?.request.clientRef === clientRef) this.setCall({ ...this.call, ...changes });
+  }
+
+  private setCall(call: QueuedCall | null): void {
+    this.call = call;
+    this.listeners.forEach((listener) => listener());
+  }
+}
+
+function buildQueuedCall(request: SosRequest): QueuedCall {
+  return { request, state: 'sending', hasFailed: false, nextAttemptAt: getServerTime() };
+}

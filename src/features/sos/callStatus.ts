@@ -1,0 +1,17 @@
+import type { QueuedCall, SosCall } from './types';
+
+export const RESPONSE_TIMEOUT_MS = 60_000;
+
+export type CallStatus =
+  'sending' | 'queued' | 'refused' | 'noAdmin' | 'unanswered' | SosCall['state'];
+
+export function getQueuedCallStatus(call: QueuedCall, isOnline: boolean): CallStatus {
+  if (call.state === 'refused') return 'refused';
+  return isOnline && !call.hasFailed ? 'sending' : 'queued';
+}
+
+export function getSentCallStatus(call: SosCall, now: number): CallStatus {
+  if (call.state !== 'sent') return call.state;
+  if (call.alertedAdminCount === 0) return 'noAdmin';
+  return now - Date.parse(call.createdAt) >= RESPONSE_TIMEOUT_MS ? 'unanswered' : 'sent';
+}

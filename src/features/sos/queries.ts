@@ -1,0 +1,40 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useApi } from '../../context/api';
+import { useCurrentUser } from '../../context/authentication';
+import { queryKeys } from '../../lib/queryKeys';
+import { unwrapData } from '../../services/api/client';
+import type { SosCall, SosRequest } from './types';
+
+/** The driver's newest call on the server, or null. Sends no request for other roles. */
+export function useLatestCall(): UseQueryResult<SosCall | null> {
+  const api = useApi();
+  const { role } = useCurrentUser();
+
+  return useQuery({
+    queryKey: queryKeys.sos.latest,
+    queryFn: async ({ signal }) => {
+      const params = { query: { limit: 1 } };
+      const page = await unwrapData(api.GET('/sos-calls', { params, signal }));
+      return page.items[0] ?? null;
+    },
+    enabled: role === 'driver',
+  });
+}
+
+/** Returns a function that posts a call and caches the response as the latest call. */
+export function useSendRequest(): (request: SosRequest) => Promise<void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useCallback(
+    async (body) => {
+      const call = await unwrapData(api.POST('/sos-calls', { body }));
+      queryClient.setQueryData(queryKeys.sos.latest, call);
+      // Replaces a request that predates the call, and fetches any change since this response.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.sos.latest });
+    },
+    [api, queryClient],
+  );
+}

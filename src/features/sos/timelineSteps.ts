@@ -1,0 +1,46 @@
+import type { TimelineStep } from '../../components/ui';
+import { i18n } from '../../i18n';
+import { formatTime } from '../../lib/formatTime';
+import type { QueuedCall, SosCall } from './types';
+
+const t = i18n.getFixedT(null, 'sos');
+
+const COMPLETED_MARKER = { icon: 'checkmark', tone: 'success' } as const;
+
+function buildResponseStep(
+  step: 'received' | 'resolved',
+  timestamp: string | null = null,
+  name: string | null = null,
+): TimelineStep {
+  const detail = name ? t(`steps.${step}By`, { name }) : t(`steps.${step}Detail`);
+  if (!timestamp) return { title: t(`steps.${step}`), detail };
+  const title = t(`steps.${step}At`, { time: formatTime(timestamp) });
+  return { title, detail, marker: COMPLETED_MARKER };
+}
+
+export function buildQueuedCallSteps(call: QueuedCall, now: number): TimelineStep[] {
+  const seconds = Math.max(1, Math.floor((call.nextAttemptAt - now) / 1000));
+  return [
+    {
+      title: t('steps.queuedAt', { time: formatTime(call.request.triggeredAt) }),
+      detail: call.state === 'waiting' ? t('steps.retrying', { seconds }) : t('steps.attempting'),
+      marker: { icon: 'sync', tone: 'warning' },
+    },
+    { title: t('steps.sent'), detail: t('steps.sentPending') },
+    buildResponseStep('received'),
+    buildResponseStep('resolved'),
+  ];
+}
+
+export function buildSentCallSteps(call: SosCall): TimelineStep[] {
+  const sentStep = {
+    title: t('steps.sentAt', { time: formatTime(call.createdAt) }),
+    detail: t('steps.alerted', { count: call.alertedAdminCount }),
+    marker:
+      call.alertedAdminCount > 0 ? COMPLETED_MARKER : ({ icon: 'alert', tone: 'error' } as const),
+  };
+  const receivedStep = buildResponseStep('received', call.acknowledgedAt, call.acknowledgedByName);
+  const resolvedStep = buildResponseStep('resolved', call.resolvedAt, call.resolvedByName);
+  const wasResolvedDirectly = call.resolvedAt && !call.acknowledgedAt;
+  return wasResolvedDirectly ? [sentStep, resolvedStep] : [sentStep, receivedStep, resolvedStep];
+}
