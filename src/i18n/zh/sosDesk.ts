@@ -1,4 +1,57 @@
 import type { sosDesk as english } from '../en/sosDesk';
 import type { Translation } from '../translation';
 
-export const sosDesk: Translation<typeof english> = {};
+export const sosDesk: Translation<typeof english> = {
+  title: '求救台',
+  offline: '恢复连接前无法收到新的求救，也无法响应。',
+  openCount_other: '{{count}} 条求救未解决',
+  filters: { open: '未解决', openWithCount: '未解决 {{count}}', resolved: '已解决' },
+  noOpenCalls: {
+    title: '没有未解决的求救',
+    message: '驾驶员发出求救后会显示在这里，手机也会振动。',
+  },
+  noResolvedCalls: {
+    title: '还没有已解决的求救',
+    message: '你或同事解决求救后，记录会移到这里。',
+  },
+  waiting: '等待响应',
+  received: '已接收',
+  receivedBy: '{{name}} 已接收',
+  resolvedAfter: '{{duration}}后解决',
+  resolvedByAfter: '{{duration}}后由 {{name}} 解决',
+  delayed: '{{time}} 发起，{{duration}}后才送达',
+  mapLabel: '{{name}} 求救位置的地图',
+  sources: { phone: '手机定位', terminal: '定位器位置' },
+  noPosition: '位置未知',
+  noPositionDetail: '这条求救没有附带位置',
+  noVehicle: '无车辆',
+  noPhone: '无电话号码',
+  callBack: '回拨',
+  track: '追踪',
+  navigate: '导航',
+  acknowledge: '确认接收',
+  resolve: '解决',
+  resolution: {
+    title: '将这条求救标为已解决？',
+    message: '请先确认 {{name}} 已安全。对方会看到求救已结束。',
+    confirm: '标为已解决',
+    done: '求救已解决',
+  },
+  banner: {
+    single: '{{name}} 发出求救',
+    multiple: '{{count}} 条求救',
+    waiting: '已等待 {{duration}}',
+    action: '去处理',
+  },
+  reachability: {
+    title: '应用关闭时你可能错过求救',
+    noPush: '收不到推送',
+    unavailable: '服务器尚未配置，请联系运维人员。',
+    notificationsOff: '这部手机的通知已关闭',
+    noPushToken: '这部手机尚未注册推送',
+    turnOn: '开启',
+    noVoice: '60 秒后收不到语音电话',
+    noPhone: '你的资料中没有手机号',
+    addPhone: '添加',
+  },
+};
