@@ -37,7 +37,7 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>): ReactNode {
           />
         </RowGroup>
         <Text variant="caption" color="textSecondary" align="center">
-          {t('version', { version: Constants.expoConfig?.version })}
+          {t('version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </ScrollContent>
     </Screen>
