@@ -1,6 +1,14 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -51,7 +59,10 @@ function VisibleSheet({
   const hiddenOffset = useWindowDimensions().height;
   const offset = useSharedValue(hiddenOffset);
 
-  useEffect(() => offset.set(withSpring(0, SPRING_CONFIG)), [offset]);
+  useEffect(() => {
+    Keyboard.dismiss();
+    offset.set(withSpring(0, SPRING_CONFIG));
+  }, [offset]);
 
   function dismissSheet(): void {
     if (!isDismissible) return;
