@@ -4,24 +4,13 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, IconTile, Text, Touchable } from '../../components/ui';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { IconButton, IconTile, Text, Touchable, useAnnouncement } from '../../components/ui';
 import { useServices } from '../../context/services';
-import type { PushChannel } from '../../services/device/pushGateway';
 import { createStyles, floatingShadow, radii, spacing } from '../../theme';
 import { channelAppearances } from './channelAppearances';
-import { type InAppNotification, isSosNotification } from './notificationQueue';
-import type { NotificationSubject } from './subjects';
+import type { InAppNotification } from './notificationQueue';
 
 export const BANNER_DURATION_MS = 6_000;
-const SOS_BANNER_DURATION_MS = 30_000;
-
-const subjectChannels: Record<NotificationSubject['type'], PushChannel> = {
-  alarm: 'alarms',
-  alarms: 'alarms',
-  sos: 'sos',
-  notice: 'notices',
-};
 
 interface NotificationBannerProps {
   notification: InAppNotification;
@@ -40,30 +29,31 @@ export function NotificationBanner(props: NotificationBannerProps): ReactNode {
   const { haptics } = useServices();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
-  const isSos = isSosNotification(notification);
   const handleTimeout = useEffectEvent(onTimeout);
 
   useAnnouncement(`${title}. ${body}`);
   useEffect(() => {
-    haptics.playFeedback(isSos ? 'error' : 'warning');
-    const durationMs = isSos ? SOS_BANNER_DURATION_MS : BANNER_DURATION_MS;
-    const timer = setTimeout(() => handleTimeout(), durationMs);
+    haptics.playFeedback('warning');
+    const timer = setTimeout(() => handleTimeout(), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [haptics, isSos]);
+  }, [haptics]);
 
   return (
-    <Animated.View entering={FadeInUp} style={[styles.banner, isSos && styles.sosBanner, { top }]}>
+    <Animated.View entering={FadeInUp} style={[styles.banner, { top }]}>
       <Touchable onPress={() => onPress()} style={styles.content}>
-        <IconTile {...channelAppearances[subjectChannels[subject?.type ?? 'notice']]} size={40} />
+        <IconTile
+          {...channelAppearances[subject?.type === 'notice' ? 'notices' : 'alarms']}
+          size={40}
+        />
         <View style={styles.text}>
-          <Text weight="semibold" color={isSos ? 'onFill' : 'text'} numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="label" color={isSos ? 'onFill' : 'textSecondary'} numberOfLines={2}>
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
             {body}
           </Text>
           {queuedCount > 0 && (
-            <Text variant="caption" weight="semibold" color={isSos ? 'onFill' : 'primary'}>
+            <Text variant="caption" weight="semibold" color="primary">
               {t('banner.more', { count: queuedCount })}
             </Text>
           )}
@@ -71,7 +61,7 @@ export function NotificationBanner(props: NotificationBannerProps): ReactNode {
       </Touchable>
       <IconButton
         icon="close"
-        color={isSos ? 'onFill' : 'textSecondary'}
+        color="textSecondary"
         accessibilityLabel={t(queuedCount > 0 ? 'banner.dismissAll' : 'banner.dismiss')}
         onPress={onDismiss}
       />
@@ -92,7 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceRaised,
   },
-  sosBanner: { borderColor: colors.error, backgroundColor: colors.error },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { NotificationSubject } from './subjects';
 
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 const MAX_SEEN_ID_COUNT = 500;
 
 export interface InAppNotification {
@@ -19,21 +19,13 @@ export interface NotificationQueue {
 
 export const EMPTY_QUEUE: NotificationQueue = { pending: [], seenIds: [] };
 
-export function isSosNotification({ subject }: InAppNotification): boolean {
-  return subject?.type === 'sos';
-}
-
-/** An SOS goes ahead of all other notifications. */
 export function enqueueNotification(
   queue: NotificationQueue,
   notification: InAppNotification,
 ): NotificationQueue {
   if (queue.seenIds.includes(notification.id)) return queue;
-  const notifications = [...queue.pending, notification];
-  const sosNotifications = notifications.filter(isSosNotification);
-  const otherNotifications = notifications.filter((item) => !isSosNotification(item));
   return {
-    pending: [...sosNotifications, ...otherNotifications].slice(0, MAX_PENDING_COUNT),
+    pending: [...queue.pending, notification].slice(0, MAX_PENDING_COUNT),
     seenIds: [...queue.seenIds, notification.id].slice(-MAX_SEEN_ID_COUNT),
   };
 }

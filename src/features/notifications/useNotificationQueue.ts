@@ -19,6 +19,8 @@ export function useNotificationQueue(): NotificationQueueControl {
 
   const addMessage = useCallback((id: string, { title, body, data }: PushMessage) => {
     const notification = { id, title, body, subject: parseSubject(data) };
+    // An open SOS call has its own banner, which stays until the call is acknowledged.
+    if (notification.subject?.type === 'sos') return;
     setQueue((current) => enqueueNotification(current, notification));
   }, []);
 

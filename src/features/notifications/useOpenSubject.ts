@@ -1,12 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useCurrentUser } from '../../context/authentication';
 import type { NotificationSubject } from './subjects';
 
 export function useOpenSubject(): (subject: NotificationSubject | undefined) => void {
   const navigation = useNavigation();
-  const sosTab = useCurrentUser().role === 'admin' ? 'SosDesk' : 'Sos';
 
   // `push` keeps an open screen of the same route, and any text that was typed in it.
   return useCallback(
@@ -19,9 +17,9 @@ export function useOpenSubject(): (subject: NotificationSubject | undefined) => 
         case 'notice':
           return navigation.dispatch(StackActions.push('NoticeDetail', { noticeId: subject.id }));
         case 'sos':
-          return navigation.dispatch(StackActions.popTo('Tabs', { screen: sosTab }));
+          return navigation.dispatch(StackActions.popTo('Tabs', { screen: 'SosDesk' }));
       }
     },
-    [navigation, sosTab],
+    [navigation],
   );
 }

@@ -26,7 +26,7 @@ export function usePushRegistration(): void {
       body ? api.PUT('/me/push-token', { body }) : api.DELETE('/me/push-token'),
     // The SOS desk warns an administrator who has no token.
     onSuccess: (_response, _body, _result, { client }) =>
-      client.invalidateQueries({ queryKey: queryKeys.sos.all }),
+      client.invalidateQueries({ queryKey: queryKeys.sos.reachability }),
   });
 
   useEffect(() => {

@@ -72,7 +72,6 @@ export const alarms = {
       conditionCleared: 'Closed automatically',
       settingsChanged: 'Closed after a settings change',
     },
-    note: '“{{note}}”',
     notClosed: 'Not closed yet',
     closesWhen: {
       boundary: 'Closes when the vehicle is back in its allowed area',

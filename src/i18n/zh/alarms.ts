@@ -75,7 +75,6 @@ export const alarms: Translation<typeof english> = {
       conditionCleared: '已自动关闭',
       settingsChanged: '因设置更改而关闭',
     },
-    note: '“{{note}}”',
     notClosed: '尚未关闭',
     closesWhen: {
       boundary: '车辆回到允许区域后自动关闭',

@@ -1,0 +1,47 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../context/api';
+import { queryKeys } from '../../lib/queryKeys';
+import { unwrapData } from '../../services/api/client';
+import type { Schemas } from '../../services/api/types';
+import type { AlarmDetail, AlarmFilters, AlarmSummary } from './types';
+
+/** The loaded pages as one list, newest first. */
+export function useAlarms(filters: AlarmFilters): UseInfiniteQueryResult<AlarmSummary[]> {
+  const api = useApi();
+  const { vehicleId, ...otherFilters } = filters;
+  return useInfiniteQuery({
+    queryKey: queryKeys.alarms.list(vehicleId, otherFilters),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrapData(api.GET('/alarms', { params: { query: { ...filters, cursor } }, signal })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useAlarmCounts({
+  vehicleId,
+  type,
+}: AlarmFilters): UseQueryResult<Schemas['AlarmCounts']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.alarms.counts(vehicleId, type),
+    queryFn: ({ signal }) =>
+      unwrapData(api.GET('/alarms/counts', { params: { query: { vehicleId, type } }, signal })),
+  });
+}
+
+export function useAlarm(alarmId: string): UseQueryResult<AlarmDetail> {
+  const api = useApi();
+  const params = { path: { alarm_id: alarmId } };
+  return useQuery({
+    queryKey: queryKeys.alarms.detail(alarmId),
+    queryFn: ({ signal }) => unwrapData(api.GET('/alarms/{alarm_id}', { params, signal })),
+  });
+}
