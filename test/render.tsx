@@ -24,7 +24,7 @@ const ROUTE_NAMES: RouteName[] = [
   'Tabs', 'Home', 'Vehicles', 'PlateSearch', 'Sos', 'SosDesk', 'Notices', 'Me', 'SignIn', 'Register',
   'PasswordReset', 'Tracking', 'VehicleFile', 'VehicleForm', 'Playback', 'Alarms', 'AlarmDetail',
   'Share', 'Join', 'Geofences', 'GeofenceEditor', 'Drivers', 'DriverInvitation', 'NoticeDetail',
-  'NoticeCompose', 'Profile', 'ChangePassword', 'DeleteAccount',
+  'NoticeCompose', 'Profile', 'ChangePassword', 'DeleteAccount', 'DepotPicker',
 ];
 
 export interface RenderOptions {

@@ -27,6 +27,8 @@ export function buildPage<Item>(items: Item[], nextCursor: string | null = null)
 export const server = setupServer(
   http.get(`${API_URL}/health`, () => HttpResponse.json({ status: 'ok' })),
   http.get(`${API_URL}/vehicles`, () => HttpResponse.json(buildPage([]))),
+  http.get(`${API_URL}/sos-calls`, () => HttpResponse.json(buildPage([]))),
+  http.get(`${API_URL}/:topic/unread-count`, () => HttpResponse.json({ count: 0 })),
   http.get(`${API_URL}/me`, async () =>
     HttpResponse.json(JSON.parse((await AsyncStorage.getItem(storageKeys.user)) ?? 'null')),
   ),
@@ -36,7 +38,11 @@ export const server = setupServer(
  * Responds to `path` (which may have `:parameters`) with JSON, or with status 204 if `response` is
  * omitted. Returns the list to which each matching request is appended.
  */
-export function mockRoute(method: Method, path: string, response?: JsonBodyType | Responder) {
+export function mockRoute(
+  method: Method,
+  path: string,
+  response?: Responder | Record<string, unknown> | unknown[] | null,
+) {
   const requests: RecordedRequest[] = [];
   server.use(
     http[method](`${API_URL}${path}`, async ({ request }) => {

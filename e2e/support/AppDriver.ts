@@ -44,6 +44,12 @@ export class AppDriver {
     await this.page.getByRole('tab', { name: label }).click();
   }
 
+  async openVehicleFile(plate: string): Promise<void> {
+    await this.openTab('Vehicles');
+    await this.page.getByRole('searchbox').fill(plate);
+    await this.getText(plate).click();
+  }
+
   /** Sets fields of the fake device services, from the next `launch` on. */
   async configureFakes(overrides: FakeServiceOverrides): Promise<void> {
     await this.page.addInitScript((values) => {

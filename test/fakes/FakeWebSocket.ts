@@ -1,3 +1,5 @@
+const ABNORMAL_CLOSE_CODE = 1006;
+
 /** Replaces the global `WebSocket` in tests. A socket stays unopened until a test opens it. */
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
@@ -34,7 +36,7 @@ export class FakeWebSocket {
     this.onmessage?.({ data: JSON.stringify(message) });
   }
 
-  simulateClose(code: number) {
+  simulateClose(code = ABNORMAL_CLOSE_CODE) {
     this.isClosed = true;
     this.onclose?.({ code });
   }

@@ -15,9 +15,10 @@ export class CacheUpdater {
   private readonly topicBatchers = new Map<Topic, Batcher<Topic>>();
 
   constructor(private readonly queryClient: QueryClient) {
-    this.statusBatcher = new Batcher(UPDATE_INTERVAL_MS, (updates) =>
-      applyStatusUpdates(queryClient, updates),
-    );
+    this.statusBatcher = new Batcher(UPDATE_INTERVAL_MS, async (updates) => {
+      await this.waitForRequests('vehicles');
+      applyStatusUpdates(queryClient, updates);
+    });
   }
 
   queueStatusUpdates(updates: VehicleStatusUpdate[]): void {
@@ -35,13 +36,18 @@ export class CacheUpdater {
   }
 
   private async refetchTopic(topic: Topic): Promise<void> {
-    const queryKey = [topic];
-    // A request in flight may predate the change. It completes first, so that frequent changes on
-    // a slow connection cannot cancel every request.
-    await this.queryClient.refetchQueries(
-      { queryKey, fetchStatus: 'fetching' },
+    await this.waitForRequests(topic);
+    await this.queryClient.invalidateQueries({ queryKey: [topic] });
+  }
+
+  /**
+   * The response to a request in flight may predate a message, so it must be cached first.
+   * Cancelling it instead would let frequent messages starve a slow connection.
+   */
+  private waitForRequests(topic: Topic): Promise<void> {
+    return this.queryClient.refetchQueries(
+      { queryKey: [topic], fetchStatus: 'fetching' },
       { cancelRefetch: false },
     );
-    await this.queryClient.invalidateQueries({ queryKey });
   }
 }

@@ -1,4 +1,4 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/api';
 import { useCurrentUser } from '../../context/authentication';
@@ -42,4 +42,10 @@ export function useVehicle(vehicleId: string | undefined): UseQueryResult<Vehicl
         }
       : skipToken,
   });
+}
+
+/** Reads the vehicle from the cached fleet, without a request or a subscription. */
+export function useCachedSummary(vehicleId: string): VehicleSummary | undefined {
+  const fleet = useQueryClient().getQueryData<VehicleSummary[]>(queryKeys.vehicles.fleet);
+  return fleet?.find(({ id }) => id === vehicleId);
 }

@@ -20,12 +20,28 @@ function updateCachedVehicles(queryClient: QueryClient, updateVehicle: VehicleUp
   });
 }
 
+function hasStateChanged(vehicle: VehicleSummary, update: VehicleStatusUpdate): boolean {
+  return (
+    vehicle.state !== update.state ||
+    vehicle.activeAlarmTypes.join() !== update.activeAlarmTypes.join()
+  );
+}
+
 export function applyStatusUpdates(queryClient: QueryClient, updates: VehicleStatusUpdate[]): void {
   const updatesById = new Map(updates.map((update) => [update.id, update]));
+  const previousDetails = queryClient.getQueriesData<VehicleDetail>({
+    queryKey: queryKeys.vehicles.details,
+  });
   updateCachedVehicles(queryClient, (vehicle) => {
     const update = updatesById.get(vehicle.id);
     return update ? { ...vehicle, ...update } : vehicle;
   });
+  // An update omits the terminal's status, which can change with the state or the alarms.
+  for (const [queryKey, vehicle] of previousDetails) {
+    const update = vehicle && updatesById.get(vehicle.id);
+    if (update && hasStateChanged(vehicle, update))
+      void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** A vehicle with a stale position is not moving. No record arrives to report that change. */
