@@ -1,5 +1,7 @@
 from datetime import UTC, datetime, timedelta
+from functools import partial
 
+import bcrypt
 import hypothesis
 import pytest
 import time_machine
@@ -15,6 +17,8 @@ from sweepline.jobs import JobContext
 from sweepline.models import Base
 from sweepline.models.user import Role
 from tests.support.factories import Factory
+
+pytest_plugins = ["tests.support.sockets"]
 
 START_TIME = datetime(2027, 1, 11, 12, tzinfo=UTC)
 GATEWAY_API_KEY = "test-gateway-key-0123456789abcdef"
@@ -44,6 +48,11 @@ async def engine(database_url):
     engine = create_database_engine(database_url)
     yield engine
     await engine.dispose()
+
+
+@pytest.fixture(autouse=True)
+def _minimize_bcrypt_cost(monkeypatch):
+    monkeypatch.setattr(bcrypt, "gensalt", partial(bcrypt.gensalt, rounds=4))
 
 
 @pytest.fixture
@@ -134,11 +143,11 @@ def job_context(settings, senders, session_factory):
 
 @pytest.fixture
 def run_jobs(app, job_context):
-    async def run():
+    async def run_each_job():
         for job in app.state.jobs:
             await job.run(job_context)
 
-    return run
+    return run_each_job
 
 
 @pytest.fixture

@@ -36,7 +36,7 @@ BODY_TEMPLATES = {
         "{code} is your Sweepline password reset code. It expires in {minutes} minutes. "
         "Do not share it with anyone."
     ),
-    Language.CHINESE: "你的 Sweepline 重置密码验证码是 {code}，{minutes} 分钟内有效，请勿告知他人。",
+    Language.CHINESE: "Sweepline 重置密码验证码：{code}，{minutes} 分钟内有效，请勿告知他人。",
 }
 
 

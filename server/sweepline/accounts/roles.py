@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sweepline.accounts.service import publish_staff_change
 from sweepline.drivers.service import unassign_vehicle
 from sweepline.events import Audience, publish_access_change
-from sweepline.models import Company, DriverInvitation, ShareCode, TrackedVehicle, User
+from sweepline.models import Company, ShareCode, TrackedVehicle, User
 from sweepline.models.user import Role
 
 COMPANY_ROLES = {Role.ADMIN, Role.DRIVER}
@@ -35,7 +35,6 @@ async def change_role(
         return
     await unassign_vehicle(session, user.id)
     await session.execute(delete(ShareCode).filter_by(created_by=user.id))
-    await session.execute(delete(DriverInvitation).filter_by(created_by=user.id))
     await session.execute(delete(TrackedVehicle).filter_by(user_id=user.id))
     await publish_staff_change(session, user.company_id)
     await publish_staff_change(session, company_id)

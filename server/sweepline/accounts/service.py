@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.accounts.identifiers import is_email
@@ -14,14 +13,17 @@ from sweepline.accounts.schemas import (
     Registration,
     UserProfile,
 )
-from sweepline.database import get_violated_constraint
-from sweepline.errors import ConflictError, ErrorCode, InvalidInputError
+from sweepline.conflicts import report_field_conflicts
+from sweepline.errors import ErrorCode, InvalidInputError
 from sweepline.events import Audience, Topic, publish_access_change, publish_change
 from sweepline.models import AuthToken, Company, PasswordReset, User
 
-FIELD_AND_CODE_BY_CONSTRAINT = {
+PROFILE_CONFLICTS = {
     "uq_users_phone": ("phone", ErrorCode.PHONE_TAKEN),
     "uq_users_email": ("email", ErrorCode.EMAIL_TAKEN),
+}
+REGISTRATION_CONFLICTS = {
+    constraint: ("identifier", code) for constraint, (_, code) in PROFILE_CONFLICTS.items()
 }
 
 
@@ -45,20 +47,6 @@ async def build_profile(session: AsyncSession, user: User) -> UserProfile:
     )
 
 
-async def flush_identifiers(session: AsyncSession, request_field: str | None = None) -> None:
-    """Flush `session`; report a duplicate phone or email at `request_field` or its own field."""
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        constraint = get_violated_constraint(error)
-        if constraint not in FIELD_AND_CODE_BY_CONSTRAINT:
-            raise
-        field, code = FIELD_AND_CODE_BY_CONSTRAINT[constraint]
-        raise ConflictError(
-            f"Another account has this {field}", code=code, field=request_field or field
-        ) from error
-
-
 async def create_user(session: AsyncSession, registration: Registration) -> User:
     identifier = registration.identifier
     user = User(
@@ -68,8 +56,8 @@ async def create_user(session: AsyncSession, registration: Registration) -> User
         password_hash=await hash_password(registration.password),
         language=registration.language,
     )
-    session.add(user)
-    await flush_identifiers(session, "identifier")
+    async with report_field_conflicts(session, REGISTRATION_CONFLICTS):
+        session.add(user)
     return user
 
 
@@ -81,13 +69,14 @@ def get_identifier_changes(user: User, changes: ProfileUpdate) -> dict[str, str 
 async def update_identifiers(
     session: AsyncSession, user: User, identifiers: dict[str, str | None]
 ) -> None:
-    user.phone = identifiers.get("phone", user.phone)
-    user.email = identifiers.get("email", user.email)
-    if user.phone is None and user.email is None:
+    phone = identifiers.get("phone", user.phone)
+    email = identifiers.get("email", user.email)
+    if phone is None and email is None:
         raise InvalidInputError(
             "phone and email must not both be null", code=ErrorCode.IDENTIFIER_REQUIRED
         )
-    await flush_identifiers(session)
+    async with report_field_conflicts(session, PROFILE_CONFLICTS):
+        user.phone, user.email = phone, email
     # A pending reset code went to the previous phone or email.
     await session.execute(delete(PasswordReset).filter_by(user_id=user.id))
 
