@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useMemo } from 'react';
 
 import { useAuthentication } from '../context/authentication';
+import { LinkedCodePrompt } from '../features/sharing/LinkedCodePrompt';
 import { type Theme, useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -33,6 +34,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} onReady={onReady}>
       {user ? <SignedInNavigator /> : <SignedOutNavigator />}
+      <LinkedCodePrompt />
     </NavigationContainer>
   );
 }

@@ -4,10 +4,12 @@ import { useLanguageSync } from '../features/account/useLanguageSync';
 import { LiveSync } from '../features/liveSync/LiveSync';
 import { NotificationListener } from '../features/notifications/NotificationListener';
 import { SosQueueProvider } from '../features/sos/SosQueueProvider';
+import { SosAlertLayout } from '../features/sosDesk/SosAlertLayout';
 import { AlarmDetailScreen } from '../screens/AlarmDetailScreen';
 import { AlarmsScreen } from '../screens/AlarmsScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DepotPickerScreen } from '../screens/DepotPickerScreen';
 import { DriverInvitationScreen } from '../screens/DriverInvitationScreen';
 import { DriversScreen } from '../screens/DriversScreen';
 import { GeofenceEditorScreen } from '../screens/GeofenceEditorScreen';
@@ -29,18 +31,25 @@ export function SignedInNavigator(): ReactNode {
 
   return (
     <SosQueueProvider>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        layout={(props) => <SosAlertLayout {...props} />}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Tracking" component={TrackingScreen} />
+        {/* From iOS 26 a swipe anywhere goes back by default, which conflicts with panning a map. */}
+        <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+          <Stack.Screen name="Tracking" component={TrackingScreen} />
+          <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
+          <Stack.Screen name="DepotPicker" component={DepotPickerScreen} />
+        </Stack.Group>
         <Stack.Screen name="VehicleFile" component={VehicleFileScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-        <Stack.Screen name="Playback" component={PlaybackScreen} />
         <Stack.Screen name="Alarms" component={AlarmsScreen} />
         <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Geofences" component={GeofencesScreen} />
-        <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
         <Stack.Screen name="Drivers" component={DriversScreen} />
         <Stack.Screen name="DriverInvitation" component={DriverInvitationScreen} />
         <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />

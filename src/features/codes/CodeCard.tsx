@@ -3,18 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Badge, Button, ButtonRow, Card, Icon, showToast, Text } from '../../components/ui';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  Icon,
+  showToast,
+  Skeleton,
+  Text,
+} from '../../components/ui';
 import { useConnectivity } from '../../context/connectivity';
 import { useServices } from '../../context/services';
 import { formatDuration } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
-import { createStyles, radii, spacing, useTheme } from '../../theme';
-import { type AccessCode, buildCodeLink, formatCode } from './codeLinks';
+import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { type AccessCode, buildCodeLink } from './codeLinks';
+import { CodeText } from './CodeText';
 
 const QR_CODE_SIZE = 184;
 /** Scanners need a light margin around the code, in the dark theme too. */
 const QUIET_ZONE_SIZE = spacing.lg;
-export const QR_FRAME_SIZE = QR_CODE_SIZE + 2 * QUIET_ZONE_SIZE;
+const QR_FRAME_SIZE = QR_CODE_SIZE + 2 * QUIET_ZONE_SIZE;
 
 interface CodeCardProps extends AccessCode {
   expiresAt: string;
@@ -62,9 +72,7 @@ export function CodeCard(props: CodeCardProps): ReactNode {
               backgroundColor={colors.qrBackground}
             />
           </View>
-          <Text selectable variant="title" aria-label={[...code].join(' ')} style={styles.codeText}>
-            {formatCode(code)}
-          </Text>
+          <CodeText code={code} />
           <Badge
             icon="time-outline"
             label={t('card.expiresIn', { duration: formatDuration(remainingSeconds) })}
@@ -86,7 +94,22 @@ export function CodeCard(props: CodeCardProps): ReactNode {
   );
 }
 
+/** The placeholder for a `CodeCard`, inside a `SkeletonGroup`. */
+export function CodeCardSkeleton(): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.skeleton}>
+      <Skeleton width="70%" />
+      <Skeleton width={QR_FRAME_SIZE} height={QR_FRAME_SIZE} radius={radii.card} />
+      <Skeleton width="50%" height={24} />
+      <Skeleton height={sizes.control} radius={radii.control} />
+    </Card>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  skeleton: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.xxl },
   description: { paddingTop: spacing.sm },
   code: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   frame: {
@@ -99,5 +122,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.qrBackground,
   },
   expiredFrame: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.surfaceVariant },
-  codeText: { letterSpacing: 4 },
 }));

@@ -10,7 +10,7 @@ export const codes = {
   scanner: {
     permissionTitle: 'Scan with your camera',
     permissionMessage: 'The camera is used only to read the QR code. Nothing is recorded.',
-    allowCamera: 'Turn on camera',
+    offline: 'Reconnect to use a code.',
     cameraOff: 'Camera access is off',
     cameraOffMessage: 'Type the code, or allow the camera to scan it.',
     allow: 'Allow',
@@ -24,7 +24,7 @@ export const codes = {
     typeInstead: 'Enter code instead',
   },
   form: {
-    label: 'Code',
+    labels: { share: 'Share code', driver: 'Invitation code' },
     hint: 'The 8 letters and digits under the QR code',
     wrongLength: 'A code has 8 letters and digits',
     submit: 'Join',

@@ -13,7 +13,7 @@ export const codes: Translation<typeof english> = {
   scanner: {
     permissionTitle: '使用相机扫码',
     permissionMessage: '相机仅用于识别二维码，不会保存任何画面。',
-    allowCamera: '开启相机',
+    offline: '恢复连接后才能加入。',
     cameraOff: '相机权限已关闭',
     cameraOffMessage: '请手动输入，或允许使用相机扫码。',
     allow: '允许',
@@ -27,7 +27,7 @@ export const codes: Translation<typeof english> = {
     typeInstead: '改为手动输入',
   },
   form: {
-    label: '共享码或邀请码',
+    labels: { share: '共享码', driver: '邀请码' },
     hint: '二维码下方的 8 位字母和数字',
     wrongLength: '请输入 8 位字母和数字',
     submit: '加入',
