@@ -40,7 +40,7 @@ async def create_notice(
                 field="channels",
             )
     unique_key = {"sender_company_id": admin.company_id, "client_ref": request.client_ref}
-    notice = await session.scalar(
+    notice: Notice | None = await session.scalar(
         insert(Notice)
         .values(
             **unique_key,
@@ -122,7 +122,7 @@ def build_bulk_insert(
     **content: ColumnElement[Any],
 ) -> Insert:
     """Build the statement that inserts one delivery for each user in `recipient_filter`."""
-    columns = {
+    columns: dict[str, ColumnElement[Any]] = {
         "user_id": User.id.expression,
         "notice_id": literal(notice.id),
         "channel": literal(channel.value),

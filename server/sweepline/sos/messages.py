@@ -13,7 +13,7 @@ VOICE_TEXTS = {
         "This is Sweepline. {driver_name} has sent an SOS and nobody has responded. "
         "Open the SOS desk now."
     ),
-    Language.CHINESE: "Sweepline 紧急来电。{driver_name}发出求救，目前无人响应。请立即打开求救中心。",
+    Language.CHINESE: "{driver_name}发出求救，目前无人响应。请立即打开 Sweepline 处理。",
 }
 VOICE_VEHICLE_TEXTS = {
     Language.ENGLISH: " The vehicle is {plate}.",

@@ -44,7 +44,6 @@ async def get_sos_reachability(
         is_push_available=senders.push is not None,
         has_push_token=bool(await fetch_push_devices(session, [admin.user.id])),
         is_voice_available=senders.voice is not None,
-        has_phone=admin.user.phone is not None,
     )
 
 

@@ -66,4 +66,3 @@ class SosReachability(ApiModel):
     is_push_available: bool
     has_push_token: bool
     is_voice_available: bool
-    has_phone: bool
