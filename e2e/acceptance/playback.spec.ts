@@ -68,3 +68,21 @@ test('invalid range: 8 days shows an error and sends no query', async ({ app, ba
   // Only today, the default period, was requested.
   expect(requestedStarts.size).toBe(1);
 });
+
+test('a day on which daylight saving time ends is requested as 25 hours', async ({
+  app,
+  backend,
+}) => {
+  await app.launch(await backend.signInSeededAccount('admin'));
+  await openPlayback(app, 'SW-4821');
+  await choosePeriod(app, 'Pick a date');
+  await app.page.getByTestId('date-picker').fill('2025-11-02');
+
+  const request = app.page.waitForRequest(/playback\?start=2025/);
+  await app.getButton('Done').click();
+
+  expect(Object.fromEntries(new URL((await request).url()).searchParams)).toEqual({
+    start: '2025-11-02T05:00:00.000Z',
+    end: '2025-11-03T06:00:00.000Z',
+  });
+});

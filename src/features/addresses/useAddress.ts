@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/api';
 import { queryKeys } from '../../lib/queryKeys';
@@ -9,13 +9,17 @@ import type { Coordinates } from '../../services/device/types';
 /** A moving point makes a new query each time, and rarely returns to the same coordinates. */
 const CACHE_DURATION_MS = 30_000;
 
-/** Keeps the previous address while the next one loads. */
-export function useAddress({ lat, lng }: Coordinates): UseQueryResult<Schemas['AddressResponse']> {
+/** Keeps the previous address while the next one loads. Sends no request without `point`. */
+export function useAddress(
+  point: Coordinates | undefined,
+): UseQueryResult<Schemas['AddressResponse']> {
   const api = useApi();
+  const { lat, lng } = point ?? { lat: NaN, lng: NaN };
   return useQuery({
     queryKey: queryKeys.address(lat, lng),
-    queryFn: ({ signal }) =>
-      unwrapData(api.GET('/address', { params: { query: { lat, lng } }, signal })),
+    queryFn: point
+      ? ({ signal }) => unwrapData(api.GET('/address', { params: { query: { lat, lng } }, signal }))
+      : skipToken,
     placeholderData: keepPreviousData,
     gcTime: CACHE_DURATION_MS,
   });

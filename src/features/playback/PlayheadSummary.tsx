@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from '../../components/ui';
 import { formatSpeed } from '../../lib/formatMeasurement';
 import { formatDuration } from '../../lib/formatTime';
+import { spacing } from '../../theme';
 import { useAddress } from '../addresses/useAddress';
 import type { Playhead } from './timeline';
 import { useThrottledValue } from './useThrottledValue';

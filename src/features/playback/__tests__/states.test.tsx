@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildEmptyPlayback,
+  buildPlayback,
+  buildTimestamp,
+} from '../../../../test/factories/playback';
+import { PLAYBACK_PATH, renderPlayback } from '../../../../test/renderPlayback';
+import { mockRoute, mockRouteError, mockServerOutage } from '../../../../test/server';
+import { i18n } from '../../../i18n';
+
+it('shows a skeleton while the route loads', async () => {
+  mockRoute('get', PLAYBACK_PATH, () => new Promise(() => undefined));
+
+  await renderPlayback();
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
+it('shows "No trips in this period" when there are no positions', async () => {
+  mockRoute('get', PLAYBACK_PATH, buildEmptyPlayback());
+
+  await renderPlayback();
+
+  expect(await screen.findByText('No trips in this period')).toBeOnTheScreen();
+});
+
+it('tells a share member when their history starts', async () => {
+  mockRoute('get', PLAYBACK_PATH, buildEmptyPlayback({ visibleSince: buildTimestamp('09:30') }));
+
+  await renderPlayback();
+
+  expect(await screen.findByText(/from when you joined: today, 9:30/)).toBeOnTheScreen();
+});
+
+it('shows where and when the vehicle stood on a day spent parked', async () => {
+  const { positions, stops } = buildPlayback();
+  mockRoute('get', PLAYBACK_PATH, buildEmptyPlayback({ positions: positions.slice(1, 3), stops }));
+
+  await renderPlayback();
+
+  expect(await screen.findByText('Parked the whole time')).toBeOnTheScreen();
+  expect(screen.getByText('W Oak St, Cabrini-Green Today, 7:10 – 7:40')).toBeOnTheScreen();
+});
+
+it('loads the route on retry after a failed request', async () => {
+  mockRouteError('get', PLAYBACK_PATH, 500, 'internal_error');
+  await renderPlayback();
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  mockRoute('get', PLAYBACK_PATH, buildPlayback());
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('6.1 km')).toBeOnTheScreen();
+});
+
+it('keeps a loaded route under the offline banner', async () => {
+  mockRoute('get', PLAYBACK_PATH, buildPlayback());
+  const { services } = await renderPlayback();
+  await screen.findByText('N Canal St, West Loop');
+
+  mockServerOutage();
+  act(() => services.network.setConnected(false));
+
+  expect(await screen.findByText(/^Offline since/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Play' })).toBeEnabled();
+});
+
+it('replaces the screen when access to the vehicle is lost', async () => {
+  mockRouteError('get', PLAYBACK_PATH, 404, 'not_found');
+
+  await renderPlayback();
+
+  expect(await screen.findByText(i18n.t('vehicles:unavailable.title'))).toBeOnTheScreen();
+});
