@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.authentication import Admin
@@ -11,10 +11,16 @@ from sweepline.clock import get_current_time
 from sweepline.codes import generate_code
 from sweepline.drivers.service import lock_user, publish_membership_change
 from sweepline.errors import ConflictError, ErrorCode, NotFoundError
-from sweepline.models import Company, DriverInvitation
+from sweepline.models import Company, DriverInvitation, User
 from sweepline.models.user import Role
 
 INVITATION_LIFETIME = timedelta(days=7)
+
+IS_CREATOR_STILL_ADMIN = exists().where(
+    User.id == DriverInvitation.created_by,
+    User.role == Role.ADMIN,
+    User.company_id == DriverInvitation.company_id,
+)
 
 
 def create_invitation(session: AsyncSession, admin: Admin) -> DriverInvitation:
@@ -30,11 +36,12 @@ def create_invitation(session: AsyncSession, admin: Admin) -> DriverInvitation:
 
 async def consume_invitation(session: AsyncSession, code: str) -> UUID:
     """Delete the valid invitation with `code` and return its `company_id`."""
-    company_id = await session.scalar(
+    company_id: UUID | None = await session.scalar(
         delete(DriverInvitation)
         .where(
             DriverInvitation.code == code,
             DriverInvitation.expires_at > get_current_time(),
+            IS_CREATOR_STILL_ADMIN,
         )
         .returning(DriverInvitation.company_id)
     )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.clock import get_current_time
 from sweepline.conflicts import report_field_conflicts
-from sweepline.errors import ConflictError, ErrorCode, InvalidInputError
+from sweepline.errors import ErrorCode, InvalidInputError
 from sweepline.models import Geofence, User, Vehicle
 from sweepline.models.user import Role
 from sweepline.plates import build_plate_key

@@ -109,3 +109,11 @@ async def test_cleanup_deletes_only_expired_invitations(session, clock, job_cont
     await delete_expired_invitations(job_context)
 
     assert (await session.scalars(select(DriverInvitation.code))).all() == [valid_code]
+
+
+async def test_redemption_notifies_the_companys_admins(connect_user, admin, code, family_client):
+    live_socket = await connect_user(admin)
+
+    await redeem_code(family_client, code)
+
+    assert (await live_socket.receive_message("changed"))["topic"] == "drivers"

@@ -138,3 +138,14 @@ async def test_deleting_a_geofence_in_use_conflicts(factory, company, geofence, 
     response = await admin_client.delete(f"/geofences/{geofence.id}")
 
     assert (response.status_code, response.json()["code"]) == (409, "geofence_in_use")
+
+
+async def test_rename_notifies_the_viewers_of_its_vehicles(
+    connect_user, factory, company, geofence, driver, admin_client
+):
+    await factory.create_vehicle(company, geofence_id=geofence.id, driver_id=driver.id)
+    live_socket = await connect_user(driver)
+
+    await admin_client.patch(f"/geofences/{geofence.id}", json={"name": "River North"})
+
+    assert (await live_socket.receive_message("changed"))["topic"] == "vehicles"
