@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/api';
 import { queryKeys } from '../../lib/queryKeys';
@@ -14,6 +8,7 @@ import type { Schemas } from '../../services/api/types';
 const PAGE_SIZE = 1_000;
 
 export type Driver = Schemas['DriverSchema'];
+export type DriverInvitation = Schemas['DriverInvitationSchema'];
 
 export function useDrivers(): UseQueryResult<Driver[]> {
   const api = useApi();
@@ -28,17 +23,22 @@ export function useDrivers(): UseQueryResult<Driver[]> {
   });
 }
 
-export function useRemoveDriver(driverId: string): UseMutationResult<unknown, Error, void> {
+interface DriverRequests {
+  createInvitation: () => Promise<DriverInvitation>;
+  /** Resolves once the driver list has been refetched. */
+  removeDriver: (driverId: string) => Promise<void>;
+}
+
+export function useDriverRequests(): DriverRequests {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: () =>
-      api.DELETE('/drivers/{driver_id}', { params: { path: { driver_id: driverId } } }),
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: queryKeys.drivers }),
-        queryClient.invalidateQueries({ queryKey: queryKeys.vehicles.all }),
-      ]),
-  });
+  return {
+    createInvitation: () => unwrapData(api.POST('/driver-invitations')),
+    async removeDriver(driverId) {
+      await api.DELETE('/drivers/{driver_id}', { params: { path: { driver_id: driverId } } });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.vehicles.all });
+      await queryClient.invalidateQueries({ queryKey: queryKeys.drivers });
+    },
+  };
 }

@@ -1,1 +1,34 @@
-export const drivers = {} as const;
+export const drivers = {
+  title: 'Drivers',
+  invite: 'Invite a driver',
+  search: 'Name, phone or plate',
+  noMatch: 'No matching drivers',
+  noMatchMessage: 'Check the spelling, or invite them to your company.',
+  noVehicle: 'No vehicle',
+  empty: {
+    title: 'No drivers yet',
+    message: 'Invite a driver with a code, then assign them a vehicle.',
+  },
+  call: 'Call',
+  openVehicle: 'Open {{plate}}',
+  assignmentHint: 'To assign a vehicle, edit it and choose this driver.',
+  removal: {
+    action: 'Remove driver',
+    title: 'Remove {{name}}?',
+    message: 'They leave your company and can no longer send an SOS. Their account stays.',
+    vehicle: '{{plate}} will have no driver',
+    shareMembers_one: '{{count}} family member loses access to it.',
+    shareMembers_other: '{{count}} family members lose access to it.',
+    done: '{{name}} removed',
+  },
+  invitation: {
+    description: 'The first person to use this code becomes a driver at {{company}}.',
+    offline: 'Reconnect to create a new code.',
+    stepsTitle: 'What the driver does',
+    register: 'Creates a Sweepline account',
+    join: 'Taps “Join as a driver”',
+    scan: 'Scans or types this code',
+    joined: '{{name}} joined',
+    joinedMessage: 'Each code works once. Tap “New code” for the next driver.',
+  },
+} as const;

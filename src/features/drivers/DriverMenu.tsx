@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet, Text, type SheetOption } from '../../components/ui';
+import { useEditRowProps } from '../../components/useEditRowProps';
+import { useServices } from '../../context/services';
+import { formatPhone } from '../../lib/formatPhone';
+import type { Driver } from './queries';
+
+type DriverAction = 'call' | 'openVehicle' | 'remove';
+
+interface DriverMenuProps {
+  driver: Driver;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): ReactNode {
+  const { name, phone, vehicleId, vehiclePlate: plate } = driver;
+  const { t } = useTranslation('drivers');
+  const navigation = useNavigation();
+  const { urlOpener } = useServices();
+  const editRowProps = useEditRowProps();
+
+  const options: SheetOption<DriverAction>[] = [];
+  if (phone) {
+    const subtitle = formatPhone(phone);
+    options.push({ value: 'call', title: t('call'), subtitle, icon: 'call-outline' });
+  }
+  if (plate) {
+    options.push({ value: 'openVehicle', title: t('openVehicle', { plate }), icon: 'truck' });
+  }
+  options.push({
+    value: 'remove',
+    title: t('removal.action'),
+    icon: 'person-remove-outline',
+    tone: 'error',
+    ...editRowProps,
+  });
+
+  function selectAction(action: DriverAction): void {
+    if (action === 'call') void urlOpener.openUrl(`tel:${phone}`);
+    if (action === 'openVehicle' && vehicleId) navigation.navigate('VehicleFile', { vehicleId });
+    if (action === 'remove') onRemove();
+  }
+
+  return (
+    <OptionSheet
+      isVisible
+      title={name}
+      header={plate ? undefined : <Text color="textSecondary">{t('assignmentHint')}</Text>}
+      options={options}
+      onSelect={selectAction}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapButton } from '../../components/map/MapButton';
+import { buildGeofenceSource } from '../../components/map/sources';
+import { SubmitButton } from '../../components/SubmitButton';
+import { ErrorBanner, showToast, useDiscardPrompt } from '../../components/ui';
+import { useServices } from '../../context/services';
+import type { Coordinate } from '../../services/device/map';
+import { useTheme } from '../../theme';
+import { LocateButton } from '../mapEditor/LocateButton';
+import { MapEditor } from '../mapEditor/MapEditor';
+import { useEditorCamera } from '../mapEditor/useEditorCamera';
+import { describeUsage } from './describeGeofence';
+import { DraftStatus } from './DraftStatus';
+import { GeofenceNameSheet } from './GeofenceNameSheet';
+import { isSelfIntersecting, MIN_VERTEX_COUNT } from './polygons';
+import { useGeofenceRequests, type Geofence } from './queries';
+import { usePolygonDraft } from './usePolygonDraft';
+
+interface GeofenceEditorProps {
+  /** Omitted for a new geofence. */
+  geofence?: Geofence;
+  /** Where the map opens for a new geofence. */
+  center?: Coordinate;
+  onSaved: (geofenceId: string) => void;
+}
+
+export function GeofenceEditor({ geofence, center, onSaved }: GeofenceEditorProps): ReactNode {
+  const { t } = useTranslation(['geofences', 'common']);
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const { createGeofence, updateGeofence } = useGeofenceRequests();
+  const { camera, centerCamera } = useEditorCamera(geofence?.polygon ?? (center ? [center] : []));
+  const { vertices, hasChanges, ...draft } = usePolygonDraft(geofence?.polygon ?? []);
+  const { discardPrompt, allowExit } = useDiscardPrompt(hasChanges);
+  const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
+
+  const hasIntersection = useMemo(() => isSelfIntersecting(vertices), [vertices]);
+  const isValid = vertices.length >= MIN_VERTEX_COUNT && !hasIntersection;
+  const sources = useMemo(() => {
+    const outlineColors = hasIntersection ? { ...colors, primary: colors.error } : colors;
+    return [buildGeofenceSource(vertices, outlineColors)];
+  }, [vertices, hasIntersection, colors]);
+
+  function finishEditing(geofenceId: string): void {
+    setIsNameSheetVisible(false);
+    allowExit();
+    haptics.playFeedback('success');
+    showToast(t('saved'));
+    onSaved(geofenceId);
+  }
+
+  const update = useMutation({
+    mutationFn: (geofenceId: string) => updateGeofence(geofenceId, { polygon: vertices }),
+    onSuccess: (_, geofenceId) => finishEditing(geofenceId),
+  });
+
+  return (
+    <MapEditor
+      title={geofence?.name ?? t('editor.newTitle')}
+      subtitle={geofence && describeUsage(geofence)}
+      accessibilityLabel={t('editor.map')}
+      camera={camera}
+      sources={sources}
+      handles={vertices}
+      onPress={draft.addVertex}
+      onHandleDragEnd={draft.moveVertex}
+      controls={
+        <>
+          <MapButton
+            icon="arrow-undo-outline"
+            accessibilityLabel={t('editor.undo')}
+            isDisabled={!hasChanges}
+            onPress={draft.undoChange}
+          />
+          <MapButton
+            icon="eraser"
+            accessibilityLabel={t('editor.clear')}
+            isDisabled={vertices.length === 0}
+            onPress={draft.clearVertices}
+          />
+          <LocateButton onLocate={centerCamera} />
+        </>
+      }
+    >
+      <DraftStatus vertices={vertices} hasIntersection={hasIntersection} />
+      <ErrorBanner error={update.error} />
+      <SubmitButton
+        label={geofence ? t('save') : t('common:continue')}
+        isDisabled={!hasChanges || !isValid}
+        isPending={update.isPending}
+        onPress={() => (geofence ? update.mutate(geofence.id) : setIsNameSheetVisible(true))}
+      />
+      <GeofenceNameSheet
+        isVisible={isNameSheetVisible}
+        title={t('name.createTitle')}
+        onSave={async (name) => finishEditing(await createGeofence({ name, polygon: vertices }))}
+        onClose={() => setIsNameSheetVisible(false)}
+      />
+      {discardPrompt}
+    </MapEditor>
+  );
+}

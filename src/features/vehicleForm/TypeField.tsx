@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../components/ui';
+import { createStyles, radii, spacing } from '../../theme';
+import type { VehicleType } from '../vehicles/types';
+import { vehicleTypeIcons } from '../vehicles/vehicleAppearance';
+import type { VehicleFieldProps } from './formValues';
+
+/** Pairs wrap as a unit, so the four options form one row or a two-by-two grid. */
+const TYPE_PAIRS: VehicleType[][] = [
+  ['sweeper', 'compactor'],
+  ['tanker', 'other'],
+];
+const MIN_PAIR_WIDTH = 144;
+
+export function TypeField({ control }: VehicleFieldProps): ReactNode {
+  const { t } = useTranslation(['vehicleForm', 'vehicles']);
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { field } = useController({ control, name: 'type' });
+
+  function renderOption(type: VehicleType): ReactNode {
+    const isSelected = type === field.value;
+    const color = isSelected ? 'primary' : 'textSecondary';
+    return (
+      <Touchable
+        key={type}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => field.onChange(type)}
+        style={[styles.option, isSelected && styles.selectedOption]}
+      >
+        <Icon name={vehicleTypeIcons[type]} size={24} color={color} />
+        <Text variant="caption" weight="medium" color={color}>
+          {t(`vehicles:types.${type}`)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('type')} style={styles.group}>
+      {TYPE_PAIRS.map((pair) => (
+        <View key={pair[0]} style={[styles.pair, { flexBasis: MIN_PAIR_WIDTH * fontScale }]}>
+          {pair.map(renderOption)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 64,
+    paddingVertical: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceVariant,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectivityBanner } from '../components/ConnectivityBanner';
+import {
+  ErrorBanner,
+  LoadError,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  SkeletonGroup,
+} from '../components/ui';
+import { useCurrentUser } from '../context/authentication';
+import { CodeCard, CodeCardSkeleton } from '../features/codes/CodeCard';
+import { JoinedDriverBanner } from '../features/drivers/JoinedDriverBanner';
+import { useDriverRequests, type DriverInvitation } from '../features/drivers/queries';
+
+export function DriverInvitationScreen(): ReactNode {
+  const { t } = useTranslation('drivers');
+  const company = useCurrentUser().companyName ?? '';
+  // Unlike the mutation's data, this state keeps the current code while a new one is requested.
+  const [invitation, setInvitation] = useState<DriverInvitation>();
+  const {
+    mutate: requestCode,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: useDriverRequests().createInvitation,
+    onSuccess: (newInvitation) => setInvitation(newInvitation),
+  });
+
+  useEffect(() => requestCode(), [requestCode]);
+
+  if (error && !invitation) {
+    return (
+      <Screen title={t('invite')}>
+        <LoadError error={error} onRetry={requestCode} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('invite')}>
+      <ScrollContent>
+        {error ? (
+          <ErrorBanner error={error} />
+        ) : (
+          <ConnectivityBanner message={t('invitation.offline')} />
+        )}
+        <JoinedDriverBanner key={invitation?.code} />
+        {invitation ? (
+          <CodeCard
+            {...invitation}
+            kind="driver"
+            description={t('invitation.description', { company })}
+            isRenewing={isPending}
+            onRenew={requestCode}
+          />
+        ) : (
+          <SkeletonGroup>
+            <CodeCardSkeleton />
+          </SkeletonGroup>
+        )}
+        <SectionHeader title={t('invitation.stepsTitle')} />
+        <RowGroup>
+          <Row icon="person-add-outline" title={t('invitation.register')} />
+          <Row icon="truck-outline" title={t('invitation.join')} />
+          <Row icon="qr-code-outline" title={t('invitation.scan')} />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
