@@ -71,7 +71,7 @@ export type PhotoPickResult =
   { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoPicker {
-  /** Prompts for the camera permission if `source` is `camera`. */
+  /** Prompts for the camera permission if needed. Rejects if the image cannot be decoded. */
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
 }
 
@@ -87,7 +87,8 @@ export interface IncomingLinks {
   watchUrls(listener: (url: string) => void): Unsubscribe;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+/** `alarm` is a long vibration that can be felt in a pocket. */
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error' | 'alarm';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;

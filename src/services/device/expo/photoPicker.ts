@@ -1,15 +1,21 @@
 import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoPicker } from '../types';
+import type { PhotoPicker, PickedPhoto } from '../types';
 
-const pickerOptions: ImagePicker.ImagePickerOptions = {
-  mediaTypes: 'images',
-  quality: 0.6,
-  // Without this option iOS returns HEIC files, which the server cannot decode.
-  preferredAssetRepresentationMode:
-    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-};
+/** The server stores no larger image. */
+const MAX_PHOTO_WIDTH = 1280;
+const JPEG_QUALITY = 0.8;
+
+/** Produces a JPEG, also from HEIC, that uploads within the request timeout on a slow network. */
+async function downscalePhoto(asset: ImagePicker.ImagePickerAsset): Promise<PickedPhoto> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  if (asset.width > MAX_PHOTO_WIDTH) context.resize({ width: MAX_PHOTO_WIDTH });
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return { uri, file: new File(uri) };
+}
 
 export const expoPhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
@@ -19,9 +25,8 @@ export const expoPhotoPicker: PhotoPicker = {
     }
     const launchPicker =
       source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const uri = (await launchPicker(pickerOptions)).assets?.[0]?.uri;
-    return uri
-      ? { status: 'picked', photo: { uri, file: new File(uri) } }
-      : { status: 'cancelled' };
+    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+    if (!asset) return { status: 'cancelled' };
+    return { status: 'picked', photo: await downscalePhoto(asset) };
   },
 };
