@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import {
@@ -10,8 +13,25 @@ import {
 } from './e2e/support/environment';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
+  if (executablePath) return executablePath;
+  throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+}
 
 const temporaryServers: PlaywrightTestConfig['webServer'] = [
+  {
+    name: 'App',
+    command: `npx expo export dev --platform web && npx expo serve dev --port ${TEMPORARY_APP_PORT}`,
+    env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    url: APP_URL,
+    timeout: SERVER_START_TIMEOUT_MS,
+  },
   {
     name: 'API',
     command: `.venv/bin/python -m dev serve --port ${TEMPORARY_API_PORT} --temporary-database`,
@@ -20,17 +40,6 @@ const temporaryServers: PlaywrightTestConfig['webServer'] = [
     timeout: SERVER_START_TIMEOUT_MS,
     // The server drops its database on SIGTERM.
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
-  },
-  {
-    name: 'App',
-    command: [
-      'npx tsx dev/scripts/extractBasemap.ts',
-      'npx expo export dev --platform web',
-      `npx expo serve dev --port ${TEMPORARY_APP_PORT}`,
-    ].join(' && '),
-    env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    url: APP_URL,
-    timeout: SERVER_START_TIMEOUT_MS,
   },
 ];
 
@@ -56,7 +65,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
     },
   },

@@ -25,3 +25,8 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
   getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
 }));
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));

@@ -7,6 +7,7 @@ import { App } from '../../src/App';
 import { showToast } from '../../src/components/ui';
 import { expoClipboard } from '../../src/services/device/expo/clipboard';
 import { expoKeepAwake } from '../../src/services/device/expo/keepAwake';
+import { MapWithoutToken } from '../../src/services/device/MapWithoutToken';
 import type { Services } from '../../src/services/device/services';
 import { BrowserMap } from '../map/BrowserMap';
 import { createDevSettings } from '../settings';
@@ -18,10 +19,11 @@ import { installFakeServices } from './fakeServices';
 // Hides inactive tabs, as on a phone. By default a browser only covers them.
 enableScreens();
 
+const searchParams = new URLSearchParams(window.location.search);
 const services: Services = {
   ...installFakeServices((target) => showToast(`A phone would open ${target}`)),
   settings: createDevSettings(window.location.hostname),
-  MapView: BrowserMap,
+  MapView: searchParams.has('withoutMapToken') ? MapWithoutToken : BrowserMap,
   tokenStore: browserTokenStore,
   datePicker: { presentation: 'inline', InlinePicker: BrowserDatePicker },
   photoPicker: browserPhotoPicker,

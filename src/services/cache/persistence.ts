@@ -10,7 +10,7 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 /** Android's AsyncStorage cannot read a larger value. */
 export const MAX_CACHE_BYTES = 2_000_000;
-const WRITE_INTERVAL_MS = 5_000;
+export const CACHE_WRITE_INTERVAL_MS = 5_000;
 
 /** Key prefixes of the queries that survive a restart, in descending priority. */
 export const PERSISTED_QUERY_KEYS: QueryKey[] = [
@@ -70,7 +70,7 @@ export function createCachePersister(): Persister {
   return createAsyncStoragePersister({
     storage: AsyncStorage,
     key: storageKeys.queryCache,
-    throttleTime: WRITE_INTERVAL_MS,
+    throttleTime: CACHE_WRITE_INTERVAL_MS,
     serialize: serializeCache,
   });
 }

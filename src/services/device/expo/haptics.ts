@@ -5,8 +5,11 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
+import { Vibration } from 'react-native';
 
 import type { HapticFeedback, Haptics } from '../types';
+
+const ALARM_VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500];
 
 const feedbackPlayers: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -14,6 +17,7 @@ const feedbackPlayers: Record<HapticFeedback, () => Promise<void>> = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),
+  alarm: async () => Vibration.vibrate(ALARM_VIBRATION_PATTERN_MS),
 };
 
 export const expoHaptics: Haptics = {
