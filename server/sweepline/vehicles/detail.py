@@ -78,7 +78,6 @@ def build_detail(row: AnyRow, geocoder: Geocoder, user: User) -> VehicleDetail:
         **summary_fields,
         company_id=vehicle.company_id,
         company_name=row.company_name,
-        driver_id=vehicle.driver_id,
         driver_phone=row.driver_phone if can_edit else None,
         terminal_id=vehicle.terminal_id,
         terminal=build_terminal(row, include_sim_number=can_edit),

@@ -96,6 +96,7 @@ class VehicleSummary(VehicleStatus):
     id: UUID
     plate: str
     type: VehicleType
+    driver_id: UUID | None
     driver_name: str | None
     photo_url: str | None
     has_terminal: bool
@@ -123,7 +124,6 @@ class VehicleDetail(VehicleSummary):
 
     company_id: UUID
     company_name: str
-    driver_id: UUID | None
     driver_phone: str | None
     terminal_id: str | None
     terminal: TerminalSchema | None

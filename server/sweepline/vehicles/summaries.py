@@ -32,6 +32,7 @@ def select_summaries(user: User, *, recent_only: bool = False) -> AnySelect:
         .add_columns(
             Vehicle.plate,
             Vehicle.type,
+            Vehicle.driver_id,
             Vehicle.terminal_id,
             Vehicle.photo_filename,
             User.name.label("driver_name"),
@@ -53,6 +54,7 @@ def build_summary_fields(rows: Sequence[AnyRow], geocoder: Geocoder) -> list[dic
             "id": row.vehicle_id,
             "plate": row.plate,
             "type": row.type,
+            "driver_id": row.driver_id,
             "driver_name": row.driver_name,
             "photo_url": build_photo_url(row),
             "has_terminal": row.terminal_id is not None,
