@@ -7,4 +7,5 @@ export {
   type FontWeight,
   type TextVariant,
 } from './typography';
-export { createStyles, darkTheme, lightTheme, useTheme, type Theme } from './useTheme';
+export { createStyles } from './createStyles';
+export { darkTheme, lightTheme, ThemeProvider, useTheme, type Theme } from './ThemeProvider';

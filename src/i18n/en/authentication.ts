@@ -30,9 +30,9 @@ export const authentication = {
     submit: 'Create account',
     nextSteps: 'What comes next',
     driverTitle: 'Drivers',
-    driverMessage: 'Join your company with an invitation code',
+    driverMessage: 'Join your company by invitation',
     familyTitle: 'Families',
-    familyMessage: 'Follow a vehicle with its driver’s share code',
+    familyMessage: 'Follow a vehicle with a share code',
   },
   passwordReset: {
     title: 'Reset password',
