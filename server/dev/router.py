@@ -15,7 +15,7 @@ from dev.schemas import SenderBehavior, SentMessages, ShareCodeAge, UserCreate
 from sweepline.accounts.passwords import hash_password
 from sweepline.accounts.roles import get_or_create_company
 from sweepline.accounts.schemas import SignInResult
-from sweepline.accounts.service import build_profile, flush_identifiers
+from sweepline.accounts.service import build_profile
 from sweepline.authentication import issue_token
 from sweepline.config import SettingsDependency
 from sweepline.database import SessionDependency
@@ -88,7 +88,7 @@ async def create_user(
     if body.company_name:
         user.company_id = (await get_or_create_company(session, body.company_name)).id
     session.add(user)
-    await flush_identifiers(session)
+    await session.flush()
     token = await issue_token(session, settings, user.id)
     return SignInResult(token=token, user=await build_profile(session, user))
 

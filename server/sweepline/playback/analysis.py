@@ -13,7 +13,7 @@ from sweepline.geometry import (
 )
 from sweepline.playback.stops import MIN_STOP_SECONDS, IndexRange, find_stationary_ranges
 from sweepline.playback.thinning import thin_track
-from sweepline.playback.track import Track
+from sweepline.playback.track import Track, compute_high_median
 
 GAP_THRESHOLD_SECONDS = 600
 
@@ -87,8 +87,8 @@ def _remove_drift(track: Track, stationary_ranges: list[IndexRange]) -> Track:
     lats, lngs, speeds_kmh = track.lats.copy(), track.lngs.copy(), track.speeds_kmh.copy()
     for first, last in stationary_ranges:
         positions = slice(first, last + 1)
-        lats[positions] = np.median(lats[positions])
-        lngs[positions] = np.median(lngs[positions])
+        lats[positions] = compute_high_median(lats[positions])
+        lngs[positions] = compute_high_median(lngs[positions])
         speeds_kmh[positions] = 0
     return Track(track.epoch_seconds, lats, lngs, speeds_kmh)
 

@@ -55,15 +55,20 @@ async def load_playback(
 async def _load_track(
     session: AsyncSession, vehicle_id: UUID, start: datetime, end: datetime
 ) -> Track:
-    # One array per column decodes several times faster than one row per position.
-    statement = select(
-        func.array_agg(func.date_part("epoch", Position.ts)),
-        func.array_agg(Position.lat),
-        func.array_agg(Position.lng),
-        func.array_agg(func.coalesce(Position.speed_kmh, math.nan)),
-    ).where(Position.vehicle_id == vehicle_id, Position.ts >= start, Position.ts < end)
-    columns = (await session.execute(statement)).one()
-    track = Track(*(np.array(column or [], dtype=np.float64) for column in columns))
+    columns = [
+        func.date_part("epoch", Position.ts),
+        Position.lat,
+        Position.lng,
+        func.coalesce(Position.speed_kmh, math.nan),
+    ]
+    # Each column arrives as one string of big-endian doubles, so that the event loop creates no
+    # Python object per position.
+    result = await session.execute(
+        select(*(func.string_agg(func.float8send(column), b"") for column in columns)).where(
+            Position.vehicle_id == vehicle_id, Position.ts >= start, Position.ts < end
+        )
+    )
+    track = Track(*(np.frombuffer(data or b"", ">f8").astype(np.float64) for data in result.one()))
     return track[np.argsort(track.epoch_seconds, kind="stable")]
 
 

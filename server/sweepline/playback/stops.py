@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 
 from sweepline.geometry import DRIFT_RADIUS_METERS, FloatArray
-from sweepline.playback.track import Track
+from sweepline.playback.track import Track, compute_high_median
 
 MIN_STOP_SECONDS = 300
 # Drift can exceed DRIFT_RADIUS_METERS, so a vehicle has left only when two consecutive positions
@@ -49,7 +49,7 @@ def find_stationary_ranges(track: Track) -> list[IndexRange]:
 def _find_range_end(points: FloatArray, first: int, window_end: int) -> int | None:
     """Return the last index of a stationary range that covers `first` to `window_end`, if any."""
     window = points[first : window_end + 1]
-    center = np.median(window, axis=0)
+    center = compute_high_median(window)
     is_near = np.linalg.norm(window - center, axis=1) <= DRIFT_RADIUS_METERS
     if not (is_near[0] and is_near[-1] and is_near.mean() >= MIN_FRACTION_WITHIN_DRIFT_RADIUS):
         return None

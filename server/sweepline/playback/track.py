@@ -36,3 +36,9 @@ class Track:
         degrees = np.column_stack([self.lngs * lng_scale, self.lats])
         points: FloatArray = EARTH_RADIUS_METERS * np.radians(degrees)
         return points
+
+
+def compute_high_median(values: FloatArray) -> FloatArray:
+    """Return the high median along the first axis. `np.median` is slow on many small arrays."""
+    median: FloatArray = np.sort(values, axis=0)[len(values) // 2]
+    return median
