@@ -108,11 +108,7 @@ def replay_scenario(
     async def post_scenario(client: AsyncClient) -> Counter[str]:
         target_id = terminal_id or await scenarios.register_scenario_terminal(client)
         print(f"Playing scenario={name} on terminal_id={target_id}")
-        outcomes = await trace.play_records(
-            client, scenarios.build_scenario_records(name, target_id)
-        )
-        (await client.post("/dev/jobs/run")).raise_for_status()
-        return outcomes
+        return await scenarios.play_scenario(client, name, target_id)
 
     run_replay(port, post_scenario)
 

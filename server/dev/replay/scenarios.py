@@ -1,13 +1,14 @@
 """For each alarm type, a short series of records that raises it."""
 
 import secrets
+from collections import Counter
 from datetime import timedelta
 
 from httpx2 import AsyncClient
 
 from dev.accounts import ACCOUNTS
 from dev.fleet.areas import NEAR_NORTH
-from dev.gateway import Record
+from dev.gateway import Record, post_records
 from dev.replay.vehicles import register_terminal, sign_in
 from sweepline.clock import get_current_time
 from sweepline.geometry import KMH_PER_METER_PER_SECOND
@@ -23,7 +24,7 @@ def _build_record(age: timedelta, meters_north: float, **fields: float | str) ->
     return {"ts": get_current_time() - age, "lat": lat, "lng": DEPOT_LNG, **fields}
 
 
-def _build_anonymous_records(alarm_type: AlarmType) -> list[Record]:
+def _build_records(alarm_type: AlarmType) -> list[Record]:
     match alarm_type:
         case AlarmType.OVERSPEED:
             return [
@@ -55,8 +56,14 @@ def _build_anonymous_records(alarm_type: AlarmType) -> list[Record]:
             return [_build_record(timedelta(minutes=11), 0)]
 
 
-def build_scenario_records(alarm_type: AlarmType, terminal_id: str) -> list[Record]:
-    return [record | {"terminalId": terminal_id} for record in _build_anonymous_records(alarm_type)]
+async def play_scenario(
+    client: AsyncClient, alarm_type: AlarmType, terminal_id: str
+) -> Counter[str]:
+    """Post the records, then run the jobs, which raise the offline and overtime alarms."""
+    records = [record | {"terminalId": terminal_id} for record in _build_records(alarm_type)]
+    outcomes = await post_records(client, records)
+    (await client.post("/dev/jobs/run")).raise_for_status()
+    return outcomes
 
 
 async def register_scenario_terminal(client: AsyncClient) -> str:
