@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmationSheet, Panel, Rings, Text } from '../../components/ui';
 import { spacing } from '../../theme';
-import { useFleet } from '../vehicles/queries';
 import { EmergencyButton } from './EmergencyButton';
 import { HoldButton } from './HoldButton';
+import { useAssignedVehicle } from './queries';
 import { ReadinessCard } from './ReadinessCard';
 import { SosLayout } from './SosLayout';
 import { useSosQueue } from './SosQueueContext';
@@ -17,7 +17,7 @@ const RING_DIAMETERS = [290, 390, 490];
 export function HoldView({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('sos');
   const { queue } = useSosQueue();
-  const { data: vehicles } = useFleet();
+  const vehicle = useAssignedVehicle();
   const [isHolding, setIsHolding] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -48,7 +48,7 @@ export function HoldView({ children }: PropsWithChildren): ReactNode {
   return (
     <SosLayout panel={panel} isScrollEnabled={!isHolding}>
       {children}
-      <ReadinessCard vehicles={vehicles} />
+      <ReadinessCard />
       <EmergencyButton />
       <ConfirmationSheet
         isVisible={isConfirming}
@@ -56,7 +56,7 @@ export function HoldView({ children }: PropsWithChildren): ReactNode {
         title={t('confirmation.title')}
         message={t('confirmation.message')}
         confirmLabel={t('confirmation.confirm')}
-        onConfirm={() => void queue.enqueueCall(vehicles?.[0]?.id)}
+        onConfirm={() => void queue.enqueueCall(vehicle?.id)}
         onClose={() => setIsConfirming(false)}
       />
     </SosLayout>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, Row, RowGroup } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { usePermission } from '../../context/usePermission';
-import type { VehicleSummary } from '../vehicles/types';
 import { vehicleTypeIcons } from '../vehicles/vehicleAppearance';
+import { useAssignedVehicle } from './queries';
 
-/** Shows what a call will include. `vehicles` is undefined until it has loaded. */
-export function ReadinessCard({ vehicles }: { vehicles: VehicleSummary[] | undefined }): ReactNode {
+/** Shows what a call will include. */
+export function ReadinessCard(): ReactNode {
   const { t } = useTranslation('sos');
-  const vehicle = vehicles?.[0];
+  const vehicle = useAssignedVehicle();
 
   return (
     <RowGroup>
@@ -24,7 +24,7 @@ export function ReadinessCard({ vehicles }: { vehicles: VehicleSummary[] | undef
         <Row
           icon="truck"
           tone="neutral"
-          title={t(vehicles ? 'vehicle.none' : 'vehicle.unknown')}
+          title={t(vehicle === null ? 'vehicle.none' : 'vehicle.unknown')}
           subtitle={t('vehicle.optional')}
         />
       )}

@@ -5,7 +5,16 @@ import { useApi } from '../../context/api';
 import { useCurrentUser } from '../../context/authentication';
 import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
+import { useFleet } from '../vehicles/queries';
+import type { VehicleSummary } from '../vehicles/types';
 import type { SosCall, SosRequest } from './types';
+
+/** Null if the driver has no vehicle, and undefined until the fleet has loaded. */
+export function useAssignedVehicle(): VehicleSummary | null | undefined {
+  const user = useCurrentUser();
+  const { data: vehicles } = useFleet();
+  return vehicles && (vehicles.find(({ driverId }) => driverId === user.id) ?? null);
+}
 
 /** The driver's newest call on the server, or null. Sends no request for other roles. */
 export function useLatestCall(): UseQueryResult<SosCall | null> {

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps, Row, RowGroup, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
-import { useServices } from '../../context/services';
-import { usePermission } from '../../context/usePermission';
 import { spacing } from '../../theme';
+import { usePushPermission } from '../notifications/usePushPermission';
 import { useReachability } from './queries';
 
 interface Warning {
@@ -17,15 +16,13 @@ interface Warning {
 
 function usePushWarning(): Warning | null {
   const { t } = useTranslation('sosDesk', { keyPrefix: 'reachability' });
-  const { pushGateway, urlOpener } = useServices();
-  const { permission, requestPermission } = usePermission(pushGateway);
+  const { permission, requestPermission } = usePushPermission();
   const { data: reachability } = useReachability();
 
   if (!reachability || !permission) return null;
   if (!reachability.isPushAvailable) return { reason: t('unavailable') };
   if (permission !== 'granted') {
-    const onPress = () =>
-      void (permission === 'blocked' ? urlOpener.openSettings() : requestPermission());
+    const onPress = () => void requestPermission();
     return { reason: t('notificationsOff'), remedy: { label: t('turnOn'), onPress } };
   }
   return reachability.hasPushToken ? null : { reason: t('noPushToken') };
