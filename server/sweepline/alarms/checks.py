@@ -19,11 +19,9 @@ def check_overspeed(vehicle: MonitoredVehicle, ts: datetime, speed_kmh: float) -
     vehicle.add_transition(transition, ts)
 
 
-def check_boundary(vehicle: MonitoredVehicle, ts: datetime, point: TrackPoint) -> None:
+def check_boundary(vehicle: MonitoredVehicle, ts: datetime, *, is_inside: bool) -> None:
     state = vehicle.rule_state
-    state.outside_period, transition = evaluate_boundary(
-        state.outside_period, ts, vehicle.is_inside_geofence(point)
-    )
+    state.outside_period, transition = evaluate_boundary(state.outside_period, ts, is_inside)
     vehicle.add_transition(transition, ts)
 
 

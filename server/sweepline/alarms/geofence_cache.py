@@ -1,9 +1,10 @@
 """Geofences as prepared Shapely polygons, cached by each worker."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+import numpy as np
 import shapely
 from sqlalchemy import Integer, any_, bindparam, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -24,12 +25,23 @@ class PreparedGeofence:
     polygon: list[list[float]]
     shape: shapely.Polygon
 
-    def covers_point(self, lat: float, lng: float) -> bool:
-        """A point on the edge is covered."""
-        return bool(shapely.intersects_xy(self.shape, lng, lat))
-
 
 _cache: dict[UUID, PreparedGeofence] = {}
+
+
+def compute_inside_flags(
+    geofences: Sequence[PreparedGeofence | None],
+    lats: Sequence[float | None],
+    lngs: Sequence[float | None],
+) -> list[bool]:
+    """Return whether each point is inside its geofence, is on its edge, or has no geofence.
+
+    One call for a whole batch is about ten times as fast as one call per point.
+    """
+    shapes = np.fromiter((geofence and geofence.shape for geofence in geofences), dtype=object)
+    is_covered = shapely.intersects_xy(shapes, np.array(lngs, float), np.array(lats, float))
+    flags: list[bool] = (is_covered | shapely.is_missing(shapes)).tolist()
+    return flags
 
 
 async def load_geofences(

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.alarms import checks
+from sweepline.alarms.geofence_cache import compute_inside_flags
 from sweepline.alarms.rules.transition import Transition, TransitionKind
 from sweepline.alarms.state import MonitoredVehicle, RuleState
 from sweepline.alarms.storage import SELECT_FOR_UPDATE, lock_vehicles, save_vehicles
@@ -38,8 +39,9 @@ def clear_ended_conditions(vehicle: MonitoredVehicle, now: datetime) -> None:
     point = vehicle.get_last_point()
     if point is None:
         return
-    if vehicle.is_inside_geofence(point):
-        checks.check_boundary(vehicle, now, point)
+    [is_inside] = compute_inside_flags([vehicle.geofence], [point.lat], [point.lng])
+    if is_inside:
+        checks.check_boundary(vehicle, now, is_inside=True)
     # Without a terminal, the return could never be observed.
     if vehicle.is_at_depot(point) or vehicle.terminal_id is None:
         checks.end_trip(vehicle, now)

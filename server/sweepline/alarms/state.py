@@ -38,20 +38,10 @@ class AlarmChange(NamedTuple):
 
 
 @dataclass(slots=True)
-class MonitoredVehicle:
-    """A plain object, since ORM instances cost several times as much as evaluating a record.
+class StoredState:
+    """A `vehicle_states` row. An ORM instance would cost more than evaluating a record does."""
 
-    The fields up to `is_offline_raised` are columns of `vehicles` and `vehicle_states`, in the
-    order of `storage.SELECT_FOR_UPDATE`.
-    """
-
-    terminal_id: str | None
-    terminal_assigned_at: datetime | None
-    speed_limit_kmh: int
-    system_volts: int
-    depot_lat: float
-    depot_lng: float
-
+    rule_state: RuleState
     vehicle_id: UUID
     last_seen_at: datetime | None
     battery_volts: float | None
@@ -64,7 +54,17 @@ class MonitoredVehicle:
     is_overtime_raised: bool
     is_offline_raised: bool
 
-    rule_state: RuleState
+
+@dataclass(slots=True)
+class MonitoredVehicle(StoredState):
+    """The fields, inherited ones first, are in the order of `storage.SELECT_FOR_UPDATE`."""
+
+    terminal_id: str | None
+    terminal_assigned_at: datetime | None
+    speed_limit_kmh: int
+    system_volts: int
+    depot_lat: float
+    depot_lng: float
     geofence: PreparedGeofence | None
 
     # Written by `storage.save_vehicles`. `trip_changes` maps departure times to return times.
@@ -75,9 +75,6 @@ class MonitoredVehicle:
         if self.position_ts is None or self.lat is None or self.lng is None:
             return None
         return TrackPoint(self.position_ts.timestamp(), self.lat, self.lng)
-
-    def is_inside_geofence(self, point: TrackPoint) -> bool:
-        return self.geofence is None or self.geofence.covers_point(point.lat, point.lng)
 
     def is_at_depot(self, point: TrackPoint) -> bool:
         distance = compute_distance_meters(self.depot_lat, self.depot_lng, point.lat, point.lng)

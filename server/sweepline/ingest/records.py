@@ -93,8 +93,10 @@ def compute_motion(vehicle: MonitoredVehicle, position: PositionRow, point: Trac
     )
 
 
-def apply_position(vehicle: MonitoredVehicle, position: PositionRow, point: TrackPoint) -> None:
-    """Apply the vehicle's newest position."""
+def apply_position(
+    vehicle: MonitoredVehicle, position: PositionRow, point: TrackPoint, *, is_inside: bool
+) -> None:
+    """Apply the vehicle's newest position. `is_inside` refers to its geofence."""
     state = vehicle.rule_state
     if position.is_outlier:
         state.previous_outlier = point
@@ -103,7 +105,7 @@ def apply_position(vehicle: MonitoredVehicle, position: PositionRow, point: Trac
         vehicle.speed_kmh, vehicle.heading, state.motion_origin = motion
         vehicle.position_ts, vehicle.lat, vehicle.lng = position.ts, point.lat, point.lng
         state.previous_outlier = None
-        checks.check_boundary(vehicle, position.ts, point)
+        checks.check_boundary(vehicle, position.ts, is_inside=is_inside)
         checks.check_trip(vehicle, position.ts, point)
     # A terminal measures speed independently of the coordinates, so an outlier's speed counts.
     if position.speed_kmh is not None:

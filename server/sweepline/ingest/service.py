@@ -7,6 +7,7 @@ from enum import Enum, auto
 from sqlalchemy import Executable, any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
+from sweepline.alarms.geofence_cache import compute_inside_flags
 from sweepline.alarms.rules.tamper import TAMPER_EVENT, evaluate_tamper
 from sweepline.alarms.state import MonitoredVehicle
 from sweepline.alarms.storage import SELECT_FOR_UPDATE, lock_vehicles, save_vehicles
@@ -73,6 +74,18 @@ async def insert_new_events(
     return await insert_new_rows(connection, INSERT_EVENTS, rows_by_index)
 
 
+def locate_records(
+    records: Sequence[GatewayRecord], vehicles: Sequence[MonitoredVehicle]
+) -> list[bool]:
+    """Return whether each record is inside the geofence of its vehicle."""
+    geofences_by_terminal = {vehicle.terminal_id: vehicle.geofence for vehicle in vehicles}
+    return compute_inside_flags(
+        [geofences_by_terminal.get(record.terminal_id) for record in records],
+        [record.lat for record in records],
+        [record.lng for record in records],
+    )
+
+
 async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]) -> list[Outcome]:
     """Apply `records` in arrival order, and return the outcome of each."""
     connection = await session.connection()
@@ -80,6 +93,7 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
     vehicles = await lock_vehicles(session, SELECT_BY_TERMINAL, {"terminal_ids": terminal_ids})
     vehicles_by_terminal = {vehicle.terminal_id: vehicle for vehicle in vehicles}
     new_event_indexes = await insert_new_events(connection, records, vehicles_by_terminal)
+    inside_flags = locate_records(records, vehicles)
 
     now = get_current_time()
     max_ts = now + MAX_CLOCK_SKEW
@@ -101,7 +115,7 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
         elif is_newest_position(vehicle, point):
             position = build_position_row(vehicle, record, point)
             new_positions.append(position)
-            apply_position(vehicle, position, point)
+            apply_position(vehicle, position, point, is_inside=inside_flags[index])
             apply_heartbeat(vehicle, record, now)
         else:
             late_positions[index] = build_position_row(vehicle, record, point)

@@ -12,8 +12,7 @@ from sweepline.database import SessionFactory
 from sweepline.ingest.schemas import GatewayRecord
 from sweepline.ingest.service import Outcome, ingest_records
 
-# With two, the worker evaluates one batch while PostgreSQL writes the other.
-MAX_CONCURRENT_TRANSACTION_COUNT = 2
+LARGE_REQUEST_RECORD_COUNT = 100
 TARGET_GROUP_RECORD_COUNT = 1000
 
 
@@ -35,7 +34,10 @@ class RecordWriter:
         request = PendingRequest(records, asyncio.get_running_loop().create_future())
         self._queue.append(request)
         self._tasks = [task for task in self._tasks if not task.done()]
-        if len(self._tasks) < MAX_CONCURRENT_TRANSACTION_COUNT:
+        # With two tasks, the worker evaluates one large batch while PostgreSQL writes the other.
+        # Small requests gain more from waiting for a larger group.
+        max_task_count = 2 if len(records) >= LARGE_REQUEST_RECORD_COUNT else 1
+        if len(self._tasks) < max_task_count:
             self._tasks.append(asyncio.create_task(self._drain_queue()))
         # Cancelling one request must not cancel the future that the shared task completes.
         return await asyncio.shield(request.outcomes)
