@@ -214,6 +214,7 @@ def upgrade() -> None:
         "alarms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
         sa.Column(
             "type",
             sa.Enum(
@@ -270,16 +271,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
     )
     op.create_index(
+        op.f("ix_alarms_company_id_raised_at"), "alarms", ["company_id", "raised_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alarms_company_id_started_at_id"),
+        "alarms",
+        ["company_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_alarms_company_id_type_started_at_id"),
+        "alarms",
+        ["company_id", "type", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_alarms_handled_by"),
         "alarms",
         ["handled_by"],
         unique=False,
         postgresql_where=sa.text("handled_by IS NOT NULL"),
-    )
-    op.create_index(op.f("ix_alarms_raised_at"), "alarms", ["raised_at"], unique=False)
-    op.create_index(op.f("ix_alarms_started_at_id"), "alarms", ["started_at", "id"], unique=False)
-    op.create_index(
-        op.f("ix_alarms_type_started_at"), "alarms", ["type", "started_at"], unique=False
     )
     op.create_index(
         op.f("ix_alarms_vehicle_id_closed_at"), "alarms", ["vehicle_id", "closed_at"], unique=False
@@ -648,14 +659,14 @@ def downgrade() -> None:
         "uq_alarms_active", table_name="alarms", postgresql_where=sa.text("state <> 'closed'")
     )
     op.drop_index(op.f("ix_alarms_vehicle_id_closed_at"), table_name="alarms")
-    op.drop_index(op.f("ix_alarms_type_started_at"), table_name="alarms")
-    op.drop_index(op.f("ix_alarms_started_at_id"), table_name="alarms")
-    op.drop_index(op.f("ix_alarms_raised_at"), table_name="alarms")
     op.drop_index(
         op.f("ix_alarms_handled_by"),
         table_name="alarms",
         postgresql_where=sa.text("handled_by IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_alarms_company_id_type_started_at_id"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_company_id_started_at_id"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_company_id_raised_at"), table_name="alarms")
     op.drop_table("alarms")
     op.drop_index(op.f("ix_vehicles_geofence_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_company_id"), table_name="vehicles")
