@@ -25,9 +25,10 @@ function applyLayers(map: MapLibreMap, sourceId: string, layers: MapLayer[]): vo
     if (isInSource && !layers.some(({ id }) => id === layerId)) map.removeLayer(layerId);
   }
 
-  for (const { id, type, filter, style } of layers) {
+  for (const { id, type, filter, style, belowLayerId } of layers) {
     const { layout, paint } = convertStyle(style);
-    if (!map.getLayer(id)) map.addLayer({ id, type, source: sourceId } as AddLayerObject);
+    if (!map.getLayer(id))
+      map.addLayer({ id, type, source: sourceId } as AddLayerObject, belowLayerId);
     map.setFilter(id, filter as FilterSpecification | undefined);
     for (const [name, value] of Object.entries(layout)) {
       map.setLayoutProperty(id, name as never, value as never);

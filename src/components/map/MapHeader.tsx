@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
   title: { flexShrink: 1 },
-  subtitle: { flex: 1, marginLeft: spacing.sm },
+  subtitle: { flex: 1, marginHorizontal: spacing.sm },
 });

@@ -25,6 +25,7 @@ function buildPinLayer(sourceId: string, isArrow: boolean): MapLayer {
     style: {
       iconImage: ['get', 'image'],
       iconSize: PIN_SCALE,
+      iconPadding: 0,
       iconAllowOverlap: true,
       ...(isArrow && { iconRotate: ['get', 'heading'], iconRotationAlignment: 'map' }),
     },

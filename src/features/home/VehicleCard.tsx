@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Text } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
@@ -12,6 +12,9 @@ import type { VehicleSummary } from '../vehicles/types';
 import { VehicleAddress } from '../vehicles/VehicleAddress';
 import { VehicleStateBadge } from '../vehicles/VehicleStateBadge';
 import { VehicleTile } from '../vehicles/VehicleTile';
+
+/** Below this screen width, the three buttons fit on one line only when compact. */
+const FULL_SIZE_BUTTONS_WIDTH = 350;
 
 function PositionAge({ ts }: { ts: string }): ReactNode {
   const serverTime = useServerTime(1000);
@@ -25,6 +28,7 @@ function PositionAge({ ts }: { ts: string }): ReactNode {
 export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
   const { t } = useTranslation(['vehicles', 'home']);
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().width < FULL_SIZE_BUTTONS_WIDTH;
   const params = { vehicleId: vehicle.id };
 
   return (
@@ -48,16 +52,19 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }): ReactNode
       </VehicleAddress>
       <ButtonRow>
         <Button
+          isCompact={isCompact}
           icon="locate"
           label={t('file.track')}
           onPress={() => navigation.navigate('Tracking', params)}
         />
         <Button
+          isCompact={isCompact}
           variant="secondary"
           label={t('file.playback')}
           onPress={() => navigation.navigate('Playback', params)}
         />
         <Button
+          isCompact={isCompact}
           variant="secondary"
           label={t('home:details')}
           onPress={() => navigation.navigate('VehicleFile', params)}

@@ -56,7 +56,7 @@ export function buildFleetSources(
   const plateLayer = buildLabelLayer('fleet-plates', theme, {
     textField: ['get', 'plate'],
     textAnchor: 'top',
-    textOffset: [0, 2.2],
+    textOffset: [0, 2.15],
     iconPadding: 0,
   });
 
@@ -71,7 +71,8 @@ export function buildFleetSources(
       id: 'fleet-labels',
       cluster: CLUSTER,
       layers: [
-        { ...plateLayer, filter: ['!', IS_CLUSTER] },
+        // Under the pins, so that a plate is hidden rather than cover another vehicle.
+        { ...plateLayer, filter: ['!', IS_CLUSTER], belowLayerId: pinSource.layers[0]?.id },
         { ...countLayer, filter: IS_CLUSTER },
       ],
     },

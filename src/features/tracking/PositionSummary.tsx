@@ -61,7 +61,7 @@ export function PositionSummary(props: PositionSummaryProps): ReactNode {
           {vehicle.road ?? vehicle.address}
         </Text>
         {details !== '' && (
-          <Text {...textProps} variant="label" color="inverseTextSecondary" isTabular>
+          <Text {...textProps} variant="label" color="inverseTextSecondary">
             {details}
           </Text>
         )}

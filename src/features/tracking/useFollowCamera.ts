@@ -1,10 +1,9 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { CAMERA_DURATION_MS } from '../../components/map/useCameraControl';
+import { CAMERA_DURATION_MS, STREET_ZOOM } from '../../components/map/useCameraControl';
 import type { MapCamera, MapViewport } from '../../services/device/map';
 import type { MarkerMove } from './useMarkerMove';
 
-const DEFAULT_FOLLOW_ZOOM = 15.5;
 /** Recentring keeps the user's zoom, unless streets are too small to read at it. */
 const MIN_FOLLOW_ZOOM = 13;
 
@@ -20,12 +19,12 @@ interface FollowCamera {
 
 export function useFollowCamera({ coordinate, heading, durationMs }: MarkerMove): FollowCamera {
   const [lng, lat] = coordinate;
-  const viewportZoom = useRef(DEFAULT_FOLLOW_ZOOM);
+  const viewportZoom = useRef(STREET_ZOOM);
   const [isHeadingUp, setIsHeadingUp] = useState(false);
   /** The viewport at which following last started, or null when it has stopped. */
   const [start, setStart] = useState<MapViewport | null>({
     center: coordinate,
-    zoom: DEFAULT_FOLLOW_ZOOM,
+    zoom: STREET_ZOOM,
   });
 
   const camera = useMemo<MapCamera | undefined>(() => {
@@ -41,8 +40,7 @@ export function useFollowCamera({ coordinate, heading, durationMs }: MarkerMove)
   }, [start, lng, lat, isHeadingUp, heading, durationMs]);
 
   function resumeFollowing(): void {
-    const zoom =
-      viewportZoom.current < MIN_FOLLOW_ZOOM ? DEFAULT_FOLLOW_ZOOM : viewportZoom.current;
+    const zoom = viewportZoom.current < MIN_FOLLOW_ZOOM ? STREET_ZOOM : viewportZoom.current;
     setStart({ center: coordinate, zoom });
   }
 

@@ -14,7 +14,12 @@ export type Coordinate = [lng: number, lat: number];
 export type MapFilter = NonNullable<ComponentProps<typeof LineLayer>['filter']>;
 
 /** A style-specification layer with camelCase properties. `id` is unique within a map. */
-export type MapLayer = { id: string; filter?: MapFilter } & (
+export type MapLayer = {
+  id: string;
+  filter?: MapFilter;
+  /** Draws the layer under a layer of an earlier source. */
+  belowLayerId?: string;
+} & (
   | { type: 'line'; style: LineLayerStyle }
   | { type: 'fill'; style: FillLayerStyle }
   | { type: 'circle'; style: CircleLayerStyle }
@@ -30,7 +35,6 @@ export interface MapSource {
   /** Sent to the renderer only when its identity changes. */
   data: Feature | FeatureCollection;
   layers: MapLayer[];
-  /** A press on a cluster zooms in until it splits. */
   cluster?: {
     radius: number;
     maxZoom: number;

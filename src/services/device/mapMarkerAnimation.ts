@@ -20,7 +20,7 @@ function buildFrame(tail: Coordinate[], heading: number): FeatureCollection {
 /** Calls `drawFrame` with the marker's point and tail on each frame of a move, outside React. */
 export function useMarkerAnimation(
   marker: MapMarker,
-  drawFrame: (frame: FeatureCollection) => void,
+  drawFrame: (frame: FeatureCollection, isLast: boolean) => void,
 ): void {
   const drawnPose = useRef<{ coordinate: Coordinate; heading: number }>(null);
   const destination = useRef(marker.coordinate);
@@ -37,6 +37,7 @@ export function useMarkerAnimation(
 
     function advanceFrame(): void {
       const elapsedMs = performance.now() - startTime;
+      const isLast = elapsedMs >= durationMs;
       const getProgress = (totalMs: number) => (elapsedMs >= totalMs ? 1 : elapsedMs / totalMs);
       const travelledPath = slicePath(path, getProgress(durationMs));
       const turnProgress = getProgress(Math.min(durationMs, MAX_TURN_DURATION_MS));
@@ -45,8 +46,9 @@ export function useMarkerAnimation(
       drawnPose.current = { coordinate: travelledPath.at(-1)!, heading: frameHeading };
       drawFrame(
         buildFrame(tailStart ? [tailStart, ...travelledPath] : travelledPath, frameHeading),
+        isLast,
       );
-      if (elapsedMs < durationMs) frameId = requestAnimationFrame(advanceFrame);
+      if (!isLast) frameId = requestAnimationFrame(advanceFrame);
     }
 
     destination.current = coordinate;

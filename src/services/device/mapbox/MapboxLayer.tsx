@@ -10,7 +10,12 @@ interface MapboxLayerProps {
 }
 
 export function MapboxLayer({ layer, sourceID }: MapboxLayerProps): ReactNode {
-  const commonProps = { id: layer.id, filter: layer.filter, sourceID };
+  const commonProps = {
+    id: layer.id,
+    filter: layer.filter,
+    belowLayerID: layer.belowLayerId,
+    sourceID,
+  };
   switch (layer.type) {
     case 'line':
       return <LineLayer {...commonProps} style={layer.style} />;

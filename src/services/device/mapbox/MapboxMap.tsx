@@ -10,6 +10,7 @@ import { MapboxImages } from './MapboxImages';
 import { MapboxMarker } from './MapboxMarker';
 import { MapboxSource } from './MapboxSource';
 import { useBasemapStyle } from './useBasemapStyle';
+import { useStableHandler } from './useStableHandler';
 
 const LOGO_WIDTH = 88;
 
@@ -24,15 +25,16 @@ export function MapboxMap(props: MapProps & { accessToken: string }): ReactNode 
     [basemap.hasFailed, onStatusChange],
   );
 
-  function handleCameraChange({ gestures }: MapState): void {
+  // `MapView` makes a native call whenever one of its event handlers changes.
+  const handleCameraChange = useStableHandler(({ gestures }: MapState) => {
     if (gestures.isGestureActive && !wasGestureActive.current) props.onGestureStart?.();
     wasGestureActive.current = gestures.isGestureActive;
-  }
+  });
 
-  function handleIdle({ properties }: MapState): void {
+  const handleIdle = useStableHandler(({ properties }: MapState) => {
     wasGestureActive.current = false;
     props.onCameraIdle?.({ center: properties.center as Coordinate, zoom: properties.zoom });
-  }
+  });
 
   return (
     <MapView

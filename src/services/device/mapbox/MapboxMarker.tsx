@@ -1,6 +1,6 @@
 import { ShapeSource } from '@rnmapbox/maps';
 import { featureCollection } from '@turf/helpers';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import type { MapMarker } from '../map';
 import {
@@ -10,26 +10,27 @@ import {
 } from '../mapMarkerAnimation';
 import { MapboxLayer } from './MapboxLayer';
 
-const INITIAL_SHAPE = featureCollection([]);
-
+/** Frames of a move go straight to the native sources. Only the last one goes through React. */
 export function MapboxMarker({ marker }: { marker: MapMarker }): ReactNode {
   const markerSource = useRef<ShapeSource>(null);
   const labelSource = useRef<ShapeSource>(null);
+  const [lastFrame, setLastFrame] = useState(() => featureCollection([]));
 
-  useMarkerAnimation(marker, (frame) => {
+  useMarkerAnimation(marker, (frame, isLast) => {
     const shape = JSON.stringify(frame);
     markerSource.current?.setNativeProps({ id: MARKER_SOURCE_ID, shape });
     labelSource.current?.setNativeProps({ id: MARKER_LABEL_SOURCE_ID, shape });
+    if (isLast) setLastFrame(frame);
   });
 
   return (
     <>
-      <ShapeSource ref={markerSource} id={MARKER_SOURCE_ID} shape={INITIAL_SHAPE}>
+      <ShapeSource ref={markerSource} id={MARKER_SOURCE_ID} shape={lastFrame}>
         {marker.layers.map((layer) => (
           <MapboxLayer key={layer.id} layer={layer} />
         ))}
       </ShapeSource>
-      <ShapeSource ref={labelSource} id={MARKER_LABEL_SOURCE_ID} shape={INITIAL_SHAPE}>
+      <ShapeSource ref={labelSource} id={MARKER_LABEL_SOURCE_ID} shape={lastFrame}>
         {marker.labelLayers.map((layer) => (
           <MapboxLayer key={layer.id} layer={layer} />
         ))}

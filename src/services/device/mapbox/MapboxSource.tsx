@@ -2,8 +2,6 @@ import { ShapeSource } from '@rnmapbox/maps';
 import {
   createContext,
   use,
-  useCallback,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -16,6 +14,7 @@ import { sizes } from '../../../theme';
 import type { Coordinate, MapLayer, MapSource, MapViewport } from '../map';
 import { buildClusterSums, isCluster, sortByDistance } from '../mapFeatures';
 import { MapboxLayer } from './MapboxLayer';
+import { useStableHandler } from './useStableHandler';
 
 type PressHandler = NonNullable<ComponentProps<typeof ShapeSource>['onPress']>;
 
@@ -40,29 +39,23 @@ interface MapboxSourceProps {
  * `ShapeSource` serialises its whole shape whenever any of its props changes. The layers therefore
  * reach it through context, and every prop except the shape keeps its identity.
  */
-export function MapboxSource(props: MapboxSourceProps): ReactNode {
-  const { id, data, layers, cluster, onPress } = props.source;
+export function MapboxSource({ source, onClusterPress }: MapboxSourceProps): ReactNode {
+  const { id, data, layers, cluster, onPress } = source;
   const shapeSource = useRef<ShapeSource>(null);
   const children = useMemo(() => <SourceLayers />, []);
   const [clusterProperties] = useState(() => cluster && buildClusterSums(cluster.summedProperties));
 
-  const latestProps = useRef(props);
-  useEffect(() => {
-    latestProps.current = props;
-  });
-
-  const handlePress = useCallback<PressHandler>(({ features, coordinates }) => {
-    const { source, onClusterPress } = latestProps.current;
+  const handlePress: PressHandler = useStableHandler(({ features, coordinates }) => {
     const sortedFeatures = sortByDistance(features, [coordinates.longitude, coordinates.latitude]);
     const nearest = sortedFeatures[0];
-    if (!isCluster(nearest)) return source.onPress?.(sortedFeatures);
+    if (!isCluster(nearest)) return onPress?.(sortedFeatures);
 
     const center = nearest.geometry.coordinates as Coordinate;
     shapeSource.current?.getClusterExpansionZoom(nearest).then(
       (zoom) => onClusterPress({ center, zoom }),
       () => undefined, // A data update dissolved the cluster after the press.
     );
-  }, []);
+  });
 
   return (
     <LayersContext value={layers}>

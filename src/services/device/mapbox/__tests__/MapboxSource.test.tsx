@@ -29,6 +29,14 @@ it.each([
   expect(getNativeProps(viewName, 'layer').sourceID).toBe('source');
 });
 
+it('draws a layer below the layer that it names', async () => {
+  const layer: MapLayer = { id: 'plates', type: 'symbol', style: {}, belowLayerId: 'pins' };
+
+  await renderMapbox({ sources: [buildSource({ layers: [layer] })] });
+
+  expect(getNativeProps('RNMBXSymbolLayer').belowLayerID).toBe('pins');
+});
+
 it('changes a filter without serialising the data again', async () => {
   const data = { ...featureCollection([]), toJSON: jest.fn(() => ({})) };
   const layer: MapLayer = { id: 'played', type: 'line', style: {} };
