@@ -1,35 +1,18 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { createStyles, durationsMs, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
-
-const DISMISS_DISTANCE = 80;
-const DISMISS_VELOCITY = 800;
-const SPRING_CONFIG = { duration: durationsMs.transition, dampingRatio: 1 };
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
-  /** Called after a backdrop tap, a downward drag or the Android back button. Must hide the sheet. */
+  /** Called after a backdrop tap, a downward drag or the Android back button. */
   onClose: () => void;
   title?: string;
   /** False ignores the backdrop, the drag and the back button, such as during a request. */
@@ -56,36 +39,10 @@ function VisibleSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hiddenOffset = useWindowDimensions().height;
-  const offset = useSharedValue(hiddenOffset);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    offset.set(withSpring(0, SPRING_CONFIG));
-  }, [offset]);
-
-  function dismissSheet(): void {
-    if (!isDismissible) return;
-    offset.set(
-      withTiming(hiddenOffset, { duration: durationsMs.transition }, (isFinished) => {
-        if (isFinished) scheduleOnRN(onClose);
-      }),
-    );
-  }
-
-  const dragGesture = Gesture.Pan()
-    .enabled(isDismissible)
-    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(dismissSheet);
-      } else {
-        offset.set(withSpring(0, SPRING_CONFIG));
-      }
-    });
-
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / hiddenOffset }));
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const { dismissSheet, dragGesture, backdropStyle, slideStyle } = useSheetMotion(
+    isDismissible,
+    onClose,
+  );
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
@@ -104,6 +61,7 @@ function VisibleSheet({
             style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
           />
           <Animated.View
+            testID="sheet"
             onAccessibilityEscape={dismissSheet}
             style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
           >

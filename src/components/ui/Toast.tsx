@@ -62,7 +62,7 @@ function ToastMessage({ message, isError }: { message: string; isError: boolean 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  host: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   toast: {
     ...floatingShadow,
     flexDirection: 'row',

@@ -13,7 +13,7 @@ export const errors = {
   payload_too_large: 'That’s too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   service_unavailable: 'Sweepline is unavailable right now. Try again in a moment.',
-  internal_error: 'Something went wrong on our side. Try again.',
+  internal_error: 'Something went wrong on our side.',
   channel_unavailable: 'That way of sending isn’t set up on this server.',
   code_invalid: 'Code invalid or expired',
 

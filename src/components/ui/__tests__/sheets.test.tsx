@@ -46,6 +46,15 @@ describe('ConfirmationSheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('slides back in if the caller keeps it visible after onClose', async () => {
+    await renderSheet();
+
+    await pressAndroidBackButton();
+    await advanceTime(ANIMATION_DURATION_MS);
+
+    expect(screen.getByTestId('sheet')).toHaveAnimatedStyle({ transform: [{ translateY: 0 }] });
+  });
+
   it('stays open while its request is pending', async () => {
     const { onClose } = await renderSheet({ isPending: true });
 
