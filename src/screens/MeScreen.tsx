@@ -24,7 +24,6 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>): ReactNode {
         <ProfileCard onPress={() => navigation.navigate('Profile')} />
         {isAdmin ? <CompanySection companyName={companyName} /> : <JoinSection />}
         <SettingsSection />
-        {isAdmin && <JoinSection />}
         <RowGroup>
           <SignOutRow />
           <Row

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCurrentUser } from '../../context/authentication';
@@ -11,11 +12,16 @@ export function useLanguageSync(): void {
   const { language } = useLanguage();
   const { isOnline } = useConnectivity();
   const { updateProfile } = useAccountRequests();
+  // The scope sends quick successive changes in order.
+  const { mutate, isPending } = useMutation({
+    scope: { id: 'language' },
+    mutationFn: updateProfile,
+  });
 
   // A change of `user.language` must not trigger this: two devices with different languages would
   // overwrite each other's value without end.
   const saveLanguage = useEffectEvent((appLanguage: Language) => {
-    if (user.language !== appLanguage) updateProfile({ language: appLanguage }).catch(console.warn);
+    if (isPending || user.language !== appLanguage) mutate({ language: appLanguage });
   });
 
   useEffect(() => {
