@@ -1,5 +1,6 @@
 """Reads named roads and districts from an OpenStreetMap extract or a GeoJSON file."""
 
+import sys
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
@@ -59,8 +60,12 @@ def read_layer(path: Path, layer_name: str) -> list[NamedGeometry]:
     features = []
     for geometry, *values in zip(geometries, *columns, strict=True):
         tags = dict(zip(keys, values, strict=True))
-        name = str(tags.get("name") or "").strip()
-        if name and geometry and (not has_osm_tags or _is_road_or_district(geometry, tags)):
+        name = " ".join(str(tags.get("name") or "").split())
+        if not name:
+            continue
+        if not geometry:
+            print(f"Skipped name={name!r}: its geometry is missing or invalid", file=sys.stderr)
+        elif not has_osm_tags or _is_road_or_district(geometry, tags):
             _validate_bounds(name, geometry)
             features.append(NamedGeometry(name, geometry))
     return features

@@ -122,6 +122,17 @@ async def test_unusable_file_is_rejected_with_its_cause(import_text, text, expec
         await import_text(text)
 
 
+@pytest.mark.filterwarnings("ignore::RuntimeWarning:pyogrio")
+async def test_feature_with_an_invalid_geometry_is_reported(import_text, capsys):
+    collection = json.loads(build_geojson({"name": "N Orleans St"}))
+    invalid_collection = json.loads(build_geojson({"name": "W Oak St"}, [["n/a", 41], [-87, 41]]))
+    collection["features"] += invalid_collection["features"]
+
+    await import_text(json.dumps(collection))
+
+    assert "Skipped name='W Oak St'" in capsys.readouterr().err
+
+
 async def test_scheduled_job_loads_a_new_import(session, run_jobs, fetch_address, tmp_path):
     path = tmp_path / "roads.geojson"
     path.write_text(build_geojson({"name": "N Orleans St"}))
