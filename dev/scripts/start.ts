@@ -1,22 +1,26 @@
 /** `npm run dev`: starts the seeded API with the fleet simulator, and then Expo. */
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
 const API_PORT = process.env.API_PORT ?? '8000';
 const APP_PORT = process.env.APP_PORT ?? '8081';
-const HEALTH_POLL_INTERVAL_MS = 500;
+/** Printed by server/dev/server.py. Polling the port could reach another server instead. */
+const API_READY_LINE = 'The API is ready';
 
 const PYTHON_PATH = path.resolve('server/.venv/bin/python');
 const EXPO_PATH = path.resolve('node_modules/.bin/expo');
 
-async function isApiReady(): Promise<boolean> {
-  try {
-    return (await fetch(`http://127.0.0.1:${API_PORT}/health`)).ok;
-  } catch {
-    return false;
-  }
+/** Forwards `output` to the terminal, and resolves when it contains `expectedLine`. */
+function waitForLine(output: Readable, expectedLine: string): Promise<void> {
+  return new Promise((resolve) => {
+    createInterface(output).on('line', (line) => {
+      if (line) console.log(line);
+      if (line === expectedLine) resolve();
+    });
+  });
 }
 
 async function startDevStack(): Promise<void> {
@@ -28,13 +32,11 @@ async function startDevStack(): Promise<void> {
   }
 
   console.log('Preparing the database and the sample fleet…');
-  startProcess(PYTHON_PATH, ['-m', 'dev', 'serve', '--lan', '--port', API_PORT], {
+  const api = startProcess(PYTHON_PATH, ['-m', 'dev', 'serve', '--lan', '--port', API_PORT], {
     cwd: 'server',
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
-  do {
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  } while (!(await isApiReady()));
+  await waitForLine(api.stdout!, API_READY_LINE);
 
   console.log(`
   Browser preview  http://localhost:${APP_PORT}
@@ -49,10 +51,11 @@ async function startDevStack(): Promise<void> {
 }
 
 /** Ties the child's lifetime to this process: when either exits, so does the other. */
-function startProcess(command: string, args: string[], options: SpawnOptions): void {
+function startProcess(command: string, args: string[], options: SpawnOptions): ChildProcess {
   const child = spawn(command, args, options);
   child.on('exit', (exitCode) => process.exit(exitCode ?? 1));
   process.on('exit', () => child.kill());
+  return child;
 }
 
 // The default handlers of these signals skip the `exit` listeners.

@@ -42,6 +42,8 @@ async def run_dev_server(host: str, port: int, *, use_temporary_database: bool) 
             ws_per_message_deflate=False,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
+        # `npm run dev` waits for this line. Early requests queue on the listener.
+        print("The API is ready", flush=True)
         await uvicorn.Server(config).serve(sockets=[listener])
 
 

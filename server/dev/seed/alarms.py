@@ -111,18 +111,19 @@ async def seed_alarm_history(session: AsyncSession, rows: SeededRows) -> None:
 async def _seed_closed_alarm(
     session: AsyncSession, rows: SeededRows, sample: ClosedAlarm, time_into_shift: timedelta
 ) -> None:
-    vehicle_id = rows.vehicles_by_plate[sample.plate].id
+    vehicle = rows.vehicles_by_plate[sample.plate]
     latest_ts = get_earliest_shift_start(get_current_time(), sample.days_ago) + time_into_shift
     positions = await session.scalars(
         select(Position)
-        .where(Position.vehicle_id == vehicle_id, Position.ts <= latest_ts)
+        .where(Position.vehicle_id == vehicle.id, Position.ts <= latest_ts)
         .order_by(Position.ts.desc())
         .limit(1)
     )
     position = positions.one()
     admin_id = rows.users_by_name[ACCOUNTS["admin"].name].id if sample.note else None
     alarm = Alarm(
-        vehicle_id=vehicle_id,
+        vehicle_id=vehicle.id,
+        company_id=vehicle.company_id,
         type=sample.type,
         started_at=position.ts,
         condition_since=sample.condition_duration and position.ts - sample.condition_duration,

@@ -65,7 +65,7 @@ class SeededRows:
 
 async def seed_companies(session: AsyncSession) -> SeededRows:
     users = await _seed_users(session)
-    vehicles = {}
+    vehicles: dict[str, Vehicle] = {}
     for company in SAMPLE_COMPANIES:
         vehicles |= await _seed_vehicles(session, company, users)
 

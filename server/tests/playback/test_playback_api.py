@@ -36,6 +36,17 @@ async def request_playback(client, vehicle, start=START, end=START + DAY):
     return await client.get(f"/vehicles/{vehicle.id}/playback", params=params)
 
 
+def build_alarm(vehicle, alarm_type, started_at):
+    return Alarm(
+        vehicle_id=vehicle.id,
+        company_id=vehicle.company_id,
+        type=alarm_type,
+        started_at=started_at,
+        lat=41.88,
+        lng=-87.64,
+    )
+
+
 def list_timestamps(response):
     return [datetime.fromisoformat(position["ts"]) for position in response.json()["positions"]]
 
@@ -108,12 +119,9 @@ async def test_gap_has_its_start_and_end(admin_client, vehicle, store_positions)
 
 
 async def test_alarms_are_limited_to_the_period(admin_client, vehicle, factory):
-    start_times = {AlarmType.TAMPER: START - MINUTE, AlarmType.OVERSPEED: START + MINUTE}
     await factory.insert_rows(
-        *(
-            Alarm(vehicle_id=vehicle.id, type=alarm_type, started_at=ts, lat=41.88, lng=-87.64)
-            for alarm_type, ts in start_times.items()
-        )
+        build_alarm(vehicle, AlarmType.TAMPER, START - MINUTE),
+        build_alarm(vehicle, AlarmType.OVERSPEED, START + MINUTE),
     )
 
     playback = (await request_playback(admin_client, vehicle)).json()
@@ -183,9 +191,7 @@ class TestShareMember:
         assert list_timestamps(response) == [START + MINUTE, START + 2 * MINUTE]
 
     async def test_alarms_start_at_the_join_time(self, family_client, vehicle, factory):
-        await factory.insert_rows(
-            Alarm(vehicle_id=vehicle.id, type=AlarmType.TAMPER, started_at=START, lat=41, lng=-87)
-        )
+        await factory.insert_rows(build_alarm(vehicle, AlarmType.TAMPER, START))
 
         response = await request_playback(family_client, vehicle)
 
