@@ -1,33 +1,24 @@
-"""Multi-row statements that bind one array per column.
+"""Multi-row inserts that bind one array per column.
 
 Their SQL is the same for any number of rows, so it is compiled and prepared once.
 """
 
 from collections.abc import Iterable, Sequence
-from typing import Any
 
-from sqlalchemy import ARRAY, TableValuedAlias, bindparam, func, select
+from sqlalchemy import ARRAY, bindparam, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.types import TypeEngine
 
 from sweepline.models import Base
 
 
-def get_column_types(model: type[Base], names: Iterable[str]) -> dict[str, TypeEngine[Any]]:
-    return {name: model.__table__.columns[name].type for name in names}
-
-
-def build_unnest(column_types: dict[str, TypeEngine[Any]]) -> TableValuedAlias:
-    """Return a table expression whose rows are bound with `build_array_parameters`."""
+def build_bulk_insert(model: type[Base], column_names: Sequence[str]) -> Insert:
+    """Return an `INSERT ... unnest` to execute with the result of `build_array_parameters`."""
     arrays = [
-        bindparam(f"array_{index}", type_=ARRAY(column_type, dimensions=1))
-        for index, column_type in enumerate(column_types.values())
+        bindparam(f"array_{index}", type_=ARRAY(model.__table__.columns[name].type, dimensions=1))
+        for index, name in enumerate(column_names)
     ]
-    return func.unnest(*arrays).table_valued(*column_types).render_derived()
-
-
-def build_bulk_insert(model: type[Base], names: Sequence[str]) -> Insert:
-    return insert(model).from_select(names, select(build_unnest(get_column_types(model, names))))
+    rows = func.unnest(*arrays).table_valued(*column_names).render_derived()
+    return insert(model).from_select(column_names, select(rows))
 
 
 def build_array_parameters(rows: Iterable[Sequence[object]]) -> dict[str, Sequence[object]]:

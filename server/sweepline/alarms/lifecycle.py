@@ -54,6 +54,7 @@ def build_alarm(vehicle: MonitoredVehicle, change: AlarmChange) -> Alarm:
     return Alarm(
         id=uuid4(),
         vehicle_id=vehicle.vehicle_id,
+        company_id=vehicle.company_id,
         type=transition.alarm_type,
         state=AlarmState.OPEN,
         started_at=change.at,

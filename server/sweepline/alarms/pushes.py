@@ -1,10 +1,10 @@
 """Who is pushed about an alarm."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, null, select, union_all
+from sqlalchemy import any_, bindparam, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.alarms.push_texts import format_alarm_text, format_offline_summary_text
@@ -65,35 +65,24 @@ async def build_offline_summary_pushes(
     ]
 
 
-async def find_mass_outages(
-    session: AsyncSession, alarms: Sequence[Alarm]
-) -> dict[UUID, Sequence[UUID]]:
-    """Return the IDs of newly offline vehicles, by company, where there are too many to push."""
-    vehicle_ids = [alarm.vehicle_id for alarm in alarms if alarm.type == AlarmType.OFFLINE]
-    if len(vehicle_ids) <= MAX_INDIVIDUAL_OFFLINE_ALARM_COUNT:
-        return {}
-    rows = await session.execute(
-        select(Vehicle.company_id, func.array_agg(Vehicle.id))
-        .where(Vehicle.id == any_(bindparam("vehicle_ids")))
-        .group_by(Vehicle.company_id)
-        .having(func.count() > MAX_INDIVIDUAL_OFFLINE_ALARM_COUNT),
-        {"vehicle_ids": vehicle_ids},
-    )
-    return dict(rows.all())
-
-
 async def enqueue_alarm_pushes(session: AsyncSession, alarms: Sequence[Alarm]) -> None:
+    """Push each alarm, but summarise a company's offline alarms when there are many at once."""
     if not alarms:
         return
-    pushes: list[Push] = []
-    summarized_vehicle_ids: set[UUID] = set()
-    for company_id, vehicle_ids in (await find_mass_outages(session, alarms)).items():
-        pushes += await build_offline_summary_pushes(session, company_id, len(vehicle_ids))
-        summarized_vehicle_ids.update(vehicle_ids)
+    offline_counts = Counter(
+        alarm.company_id for alarm in alarms if alarm.type == AlarmType.OFFLINE
+    )
+    summarized_counts = {
+        company_id: alarm_count
+        for company_id, alarm_count in offline_counts.items()
+        if alarm_count > MAX_INDIVIDUAL_OFFLINE_ALARM_COUNT
+    }
     individual_alarms = [
         alarm
         for alarm in alarms
-        if alarm.type != AlarmType.OFFLINE or alarm.vehicle_id not in summarized_vehicle_ids
+        if alarm.type != AlarmType.OFFLINE or alarm.company_id not in summarized_counts
     ]
-    pushes += await build_individual_pushes(session, individual_alarms)
+    pushes = await build_individual_pushes(session, individual_alarms)
+    for company_id, alarm_count in summarized_counts.items():
+        pushes += await build_offline_summary_pushes(session, company_id, alarm_count)
     await enqueue_pushes(session, pushes)

@@ -3,32 +3,21 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, false, func, or_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import undefer
 
 from sweepline.alarms.schemas import (
     MAX_UNREAD_COUNT,
     AlarmCounts,
-    AlarmDetail,
-    AlarmHistoryEntry,
-    AlarmSummary,
 )
-from sweepline.errors import NotFoundError
-from sweepline.geocoding.geocoder import Geocoder
-from sweepline.geocoding.index import Address
 from sweepline.models import Alarm, User, Vehicle
 from sweepline.models.alarm import (
     IS_ALARM_ACTIVE,
-    AlarmAction,
-    AlarmCloseReason,
-    AlarmHistoryKind,
     AlarmState,
     AlarmType,
 )
-from sweepline.pagination import AnyRow, AnySelect, PageRequest, fetch_page
-from sweepline.schemas import Page
-from sweepline.visibility import is_company_admin, select_visible_vehicles
+from sweepline.models.user import Role
+from sweepline.visibility import select_visible_vehicles
 
 
 @dataclass(frozen=True)
@@ -38,9 +27,9 @@ class AlarmFilter:
     state: AlarmState | None = None
 
 
-def select_visible_alarms(user: User, *, recent_only: bool) -> Select[Alarm]:
+def select_visible_alarms(user: User) -> Select[Alarm]:
     """Select alarms joined to `vehicles`. Share members see those that started after joining."""
-    vehicles = select_visible_vehicles(user, recent_only=recent_only)
+    vehicles = select_visible_vehicles(user)
     visible_since = vehicles.selected_columns.visible_since
     return (
         vehicles.with_only_columns(Alarm)
@@ -49,9 +38,28 @@ def select_visible_alarms(user: User, *, recent_only: bool) -> Select[Alarm]:
     )
 
 
-def select_filtered_alarms(user: User, alarm_filter: AlarmFilter) -> Select[Alarm]:
-    statement = select_visible_alarms(user, recent_only=alarm_filter.vehicle_id is None)
-    if alarm_filter.vehicle_id is not None:
+async def build_list_scope(session: AsyncSession, user: User) -> ColumnElement[bool]:
+    """Return the vehicles on the user's map as a condition on indexed columns of `alarms`.
+
+    The planner cannot derive this from the visibility join, and would read every stored alarm.
+    """
+    vehicles = select_visible_vehicles(user, recent_only=True)
+    conditions: list[ColumnElement[bool]] = []
+    if user.role == Role.ADMIN:
+        conditions.append(Alarm.company_id == user.company_id)
+        vehicles = vehicles.where(Vehicle.company_id != user.company_id)
+    if vehicle_ids := (await session.scalars(vehicles)).all():
+        conditions.append(Alarm.vehicle_id.in_(vehicle_ids))
+    return or_(false(), *conditions)
+
+
+async def select_filtered_alarms(
+    session: AsyncSession, user: User, alarm_filter: AlarmFilter
+) -> Select[Alarm]:
+    statement = select_visible_alarms(user)
+    if alarm_filter.vehicle_id is None:
+        statement = statement.where(await build_list_scope(session, user))
+    else:
         statement = statement.where(Alarm.vehicle_id == alarm_filter.vehicle_id)
     if alarm_filter.type is not None:
         statement = statement.where(Alarm.type == alarm_filter.type)
@@ -62,69 +70,12 @@ def select_filtered_alarms(user: User, alarm_filter: AlarmFilter) -> Select[Alar
     return statement
 
 
-def add_summary_columns(statement: Select[Alarm]) -> AnySelect:
-    return statement.outerjoin(User, User.id == Alarm.handled_by).add_columns(
-        Vehicle.plate,
-        Vehicle.type.label("vehicle_type"),
-        Vehicle.company_id,
-        User.name.label("handled_by_name"),
-    )
-
-
-def build_summary(row: AnyRow, address: Address, user: User) -> AlarmSummary:
-    alarm: Alarm = row.Alarm
-    return AlarmSummary(
-        id=alarm.id,
-        vehicle_id=alarm.vehicle_id,
-        plate=row.plate,
-        vehicle_type=row.vehicle_type,
-        type=alarm.type,
-        state=alarm.state,
-        started_at=alarm.started_at,
-        condition_since=alarm.condition_since or alarm.started_at,
-        lat=alarm.lat,
-        lng=alarm.lng,
-        address=address.label,
-        road=address.road,
-        district=address.district,
-        value=alarm.value,
-        threshold=alarm.threshold,
-        closed_at=alarm.closed_at,
-        close_reason=alarm.close_reason,
-        handled_by=alarm.handled_by,
-        handled_by_name=row.handled_by_name,
-        note=alarm.note if is_company_admin(user, row.company_id) else None,
-        is_unread=alarm.raised_at > user.alarms_read_at,
-    )
-
-
-async def list_alarms(
-    session: AsyncSession,
-    geocoder: Geocoder,
-    user: User,
-    alarm_filter: AlarmFilter,
-    page: PageRequest,
-) -> Page[AlarmSummary]:
-    statement = add_summary_columns(select_filtered_alarms(user, alarm_filter))
-    rows, next_cursor = await fetch_page(
-        session, statement, page, [Alarm.started_at, Alarm.id], descending=True
-    )
-    addresses = geocoder.find_addresses(
-        [row.Alarm.lat for row in rows], [row.Alarm.lng for row in rows]
-    )
-    items = [
-        build_summary(row, address, user) for row, address in zip(rows, addresses, strict=True)
-    ]
-    return Page(items=items, next_cursor=next_cursor)
-
-
 async def count_active_alarms(
     session: AsyncSession, user: User, alarm_filter: AlarmFilter
 ) -> AlarmCounts:
+    alarms = await select_filtered_alarms(session, user, alarm_filter)
     result = await session.execute(
-        select_filtered_alarms(user, alarm_filter)
-        .where(IS_ALARM_ACTIVE)
-        .with_only_columns(
+        alarms.where(IS_ALARM_ACTIVE).with_only_columns(
             func.count().filter(Alarm.state == AlarmState.OPEN),
             func.count().filter(Alarm.state == AlarmState.ACKNOWLEDGED),
         )
@@ -134,64 +85,10 @@ async def count_active_alarms(
 
 
 async def count_unread_alarms(session: AsyncSession, user: User) -> int:
+    alarms = await select_filtered_alarms(session, user, AlarmFilter())
     unread_ids = await session.scalars(
-        select_filtered_alarms(user, AlarmFilter())
-        .with_only_columns(Alarm.id)
+        alarms.with_only_columns(Alarm.id)
         .where(Alarm.raised_at > user.alarms_read_at)
         .limit(MAX_UNREAD_COUNT)
     )
     return len(unread_ids.all())
-
-
-async def load_history(
-    session: AsyncSession, alarm: Alarm, *, include_notes: bool
-) -> list[AlarmHistoryEntry]:
-    """Return the opening, the stored actions, and the closing if it was automatic."""
-    actions = await session.execute(
-        select(AlarmAction, User.name)
-        .outerjoin(User, User.id == AlarmAction.user_id)
-        .where(AlarmAction.alarm_id == alarm.id)
-        .order_by(AlarmAction.id)
-    )
-    history = [
-        AlarmHistoryEntry(
-            kind=AlarmHistoryKind.OPENED, at=alarm.started_at, user_name=None, note=None
-        )
-    ]
-    history += [
-        AlarmHistoryEntry(
-            kind=action.kind,
-            at=action.created_at,
-            user_name=user_name,
-            note=action.note if include_notes else None,
-        )
-        for action, user_name in actions
-    ]
-    if alarm.closed_at is not None and alarm.close_reason != AlarmCloseReason.ADMINISTRATOR:
-        history.append(
-            AlarmHistoryEntry(
-                kind=AlarmHistoryKind.CLOSED, at=alarm.closed_at, user_name=None, note=None
-            )
-        )
-    return history
-
-
-async def get_alarm_detail(
-    session: AsyncSession, geocoder: Geocoder, user: User, alarm_id: UUID
-) -> AlarmDetail:
-    result = await session.execute(
-        add_summary_columns(select_visible_alarms(user, recent_only=False))
-        .where(Alarm.id == alarm_id)
-        .options(undefer(Alarm.geofence))
-    )
-    row = result.one_or_none()
-    if row is None:
-        raise NotFoundError(f"alarm_id={alarm_id} was not found")
-    alarm: Alarm = row.Alarm
-    can_handle = is_company_admin(user, row.company_id)
-    return AlarmDetail(
-        **dict(build_summary(row, geocoder.find_address(alarm.lat, alarm.lng), user)),
-        history=await load_history(session, alarm, include_notes=can_handle),
-        geofence=alarm.geofence,
-        can_handle=can_handle,
-    )

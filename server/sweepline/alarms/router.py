@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from sweepline.alarms import queries, service
+from sweepline.alarms import queries, responses, service
 from sweepline.alarms.queries import AlarmFilter
 from sweepline.alarms.schemas import (
     AlarmCounts,
@@ -39,7 +39,7 @@ async def list_alarms(
 ) -> Page[AlarmSummary]:
     """List alarms, newest first."""
     alarm_filter = AlarmFilter(vehicle_id, alarm_type, state)
-    return await queries.list_alarms(session, geocoder, user, alarm_filter, page)
+    return await responses.list_alarms(session, geocoder, user, alarm_filter, page)
 
 
 @router.get("/counts")
@@ -66,7 +66,7 @@ async def mark_alarms_read(user: CurrentUser) -> None:
 async def get_alarm(
     session: SessionDependency, geocoder: GeocoderDependency, user: CurrentUser, alarm_id: UUID
 ) -> AlarmDetail:
-    return await queries.get_alarm_detail(session, geocoder, user, alarm_id)
+    return await responses.get_alarm_detail(session, geocoder, user, alarm_id)
 
 
 @router.post("/{alarm_id}/acknowledge")
@@ -79,7 +79,7 @@ async def acknowledge_alarm(
 ) -> AlarmDetail:
     note = body.note if body else None
     await service.handle_alarm(session, admin.user, alarm_id, AlarmState.ACKNOWLEDGED, note)
-    return await queries.get_alarm_detail(session, geocoder, admin.user, alarm_id)
+    return await responses.get_alarm_detail(session, geocoder, admin.user, alarm_id)
 
 
 @router.post("/{alarm_id}/close")
@@ -92,4 +92,4 @@ async def close_alarm(
 ) -> AlarmDetail:
     note = body.note if body else None
     await service.handle_alarm(session, admin.user, alarm_id, AlarmState.CLOSED, note)
-    return await queries.get_alarm_detail(session, geocoder, admin.user, alarm_id)
+    return await responses.get_alarm_detail(session, geocoder, admin.user, alarm_id)

@@ -16,7 +16,7 @@ from sweepline.visibility import is_company_admin
 async def lock_alarm(session: AsyncSession, user: User, alarm_id: UUID) -> Alarm:
     """Lock an alarm that `user` may handle."""
     result = await session.execute(
-        select_visible_alarms(user, recent_only=False)
+        select_visible_alarms(user)
         .add_columns(Vehicle.company_id)
         .where(Alarm.id == alarm_id)
         .with_for_update(of=Alarm, key_share=True)

@@ -59,6 +59,7 @@ class StoredState:
 class MonitoredVehicle(StoredState):
     """The fields, inherited ones first, are in the order of `storage.SELECT_FOR_UPDATE`."""
 
+    company_id: UUID
     terminal_id: str | None
     terminal_assigned_at: datetime | None
     speed_limit_kmh: int

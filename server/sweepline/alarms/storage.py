@@ -26,6 +26,7 @@ SELECT_FOR_UPDATE = (
     select(
         cast(VehicleState.rule_state, Text),
         *(getattr(VehicleState, name) for name in STATE_COLUMN_NAMES if name != "rule_state"),
+        Vehicle.company_id,
         Vehicle.terminal_id,
         Vehicle.terminal_assigned_at,
         Vehicle.speed_limit_kmh,

@@ -127,5 +127,10 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
     inserted_indexes = await insert_new_rows(connection, INSERT_LATE_POSITIONS, late_positions)
     for index in late_positions.keys() - inserted_indexes:
         outcomes[index] = Outcome.DUPLICATE
-    await save_vehicles(session, vehicles)
+    changed_terminal_ids = {
+        record.terminal_id
+        for index, record in enumerate(records)
+        if outcomes[index] is Outcome.ACCEPTED or index in new_event_indexes
+    }
+    await save_vehicles(session, [vehicles_by_terminal[key] for key in changed_terminal_ids])
     return outcomes

@@ -48,14 +48,17 @@ class Alarm(Base):
             unique=True,
             postgresql_where=text("state <> 'closed'"),
         ),
-        Index(None, "started_at", "id"),
-        Index(None, "type", "started_at"),
+        Index(None, "company_id", "started_at", "id"),
+        Index(None, "company_id", "type", "started_at", "id"),
+        Index(None, "company_id", "raised_at"),
         Index(None, "vehicle_id", "closed_at"),
         Index(None, "handled_by", postgresql_where=text("handled_by IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id", ondelete="CASCADE"))
+    # A copy of the vehicle's, which never changes, so that a company's alarms can be indexed.
+    company_id: Mapped[UUID]
     type: Mapped[AlarmType]
     state: Mapped[AlarmState] = mapped_column(default=AlarmState.OPEN)
     started_at: Mapped[datetime]
@@ -74,7 +77,7 @@ class Alarm(Base):
     handled_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     note: Mapped[str | None]
     # The server time of the last opening or reopening, which `User.alarms_read_at` is compared to.
-    raised_at: Mapped[CreationTime] = mapped_column(index=True)
+    raised_at: Mapped[CreationTime]
 
     def close(self, closed_at: datetime, reason: AlarmCloseReason) -> None:
         self.state = AlarmState.CLOSED

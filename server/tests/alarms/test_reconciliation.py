@@ -1,7 +1,10 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text, update
 
+from sweepline.models import Vehicle
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
@@ -13,6 +16,16 @@ from tests.support.gateway import (
 )
 
 ENLARGED_POLYGON = [[-87.65, 41.87], [-87.63, 41.87], [-87.63, 41.95], [-87.65, 41.95]]
+
+
+async def wait_until_blocking(session):
+    """Return when another transaction waits for a lock that `session` holds."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(15):
+        while not await session.scalar(statement):
+            pass
 
 
 @pytest.fixture
@@ -143,3 +156,16 @@ async def test_moving_the_depot_to_the_vehicle_ends_its_trip(
     await run_alarm_job()
 
     assert await list_alarms(admin_client, type="overtime") == []
+
+
+async def test_batch_that_waited_for_an_edit_uses_the_edited_limit(
+    gateway_client, admin_client, session, vehicle
+):
+    await session.execute(update(Vehicle).values(speed_limit_kmh=80))
+    request = asyncio.create_task(post_records(gateway_client, *build_speeding_records(vehicle)))
+    await wait_until_blocking(session)
+
+    await session.commit()
+    await request
+
+    assert await list_alarms(admin_client) == []

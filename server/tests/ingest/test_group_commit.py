@@ -3,9 +3,10 @@ import asyncio
 import pytest
 from sqlalchemy import event
 
+from sweepline.ingest import writer
 from sweepline.ingest.schemas import GatewayRecord
 from sweepline.ingest.service import Outcome
-from sweepline.models import Position
+from sweepline.models import Position, Vehicle
 from tests.support.gateway import build_record, load_rows
 
 
@@ -71,3 +72,14 @@ async def test_cancelled_request_does_not_affect_the_rest_of_its_group(write_rec
     asyncio.get_running_loop().call_soon(cancelled_request.cancel)
 
     assert await other_request == [Outcome.ACCEPTED]
+
+
+async def test_transaction_that_waits_too_long_for_a_lock_is_reported_as_unavailable(
+    gateway_client, session, vehicle, monkeypatch
+):
+    monkeypatch.setattr(writer, "TRANSACTION_TIMEOUT_SECONDS", 0.2)
+    await session.get(Vehicle, vehicle.id, with_for_update=True)
+
+    response = await gateway_client.post("/gateway/positions", json=build_record(vehicle))
+
+    assert response.status_code == 503

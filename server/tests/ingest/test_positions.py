@@ -199,3 +199,20 @@ async def test_one_batch_can_hold_several_trips(gateway_client, session_factory,
 
     trips = await load_rows(session_factory, Trip)
     assert [trip.returned_at is None for trip in trips] == [False, False, True]
+
+
+async def test_moving_a_terminal_moves_no_history(
+    gateway_client, admin_client, session_factory, factory, company, vehicle
+):
+    other_vehicle = await factory.create_vehicle(company)
+    await post_records(gateway_client, build_record(vehicle, -10, speedKmh=1))
+    await admin_client.patch(f"/vehicles/{vehicle.id}", json={"terminalId": None})
+    await admin_client.patch(
+        f"/vehicles/{other_vehicle.id}", json={"terminalId": vehicle.terminal_id}
+    )
+
+    await post_records(gateway_client, build_record(vehicle, speedKmh=2))
+
+    positions = await load_rows(session_factory, Position)
+    speeds = {(position.vehicle_id, position.speed_kmh) for position in positions}
+    assert speeds == {(vehicle.id, 1), (other_vehicle.id, 2)}
