@@ -214,7 +214,7 @@ def upgrade() -> None:
         "alarms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
