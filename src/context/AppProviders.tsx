@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { LanguageProvider } from '../i18n';
 import type { Services } from '../services/device/services';
+import { ThemeProvider } from '../theme';
 import { AuthenticationProvider } from './authentication';
 import { ConnectivityProvider } from './connectivity';
 import { ServicesContext } from './services';
@@ -17,17 +18,19 @@ interface AppProvidersProps extends PropsWithChildren {
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <LanguageProvider>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ConnectivityProvider>
-                <AuthenticationProvider>{children}</AuthenticationProvider>
-              </ConnectivityProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </LanguageProvider>
+      <ThemeProvider>
+        <LanguageProvider>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <ConnectivityProvider>
+                  <AuthenticationProvider>{children}</AuthenticationProvider>
+                </ConnectivityProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </LanguageProvider>
+      </ThemeProvider>
     </ServicesContext>
   );
 }

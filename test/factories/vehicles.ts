@@ -35,6 +35,7 @@ export function buildVehicle(overrides: Partial<VehicleSummary> = {}): VehicleSu
     ...buildStatusUpdate(),
     plate: 'SW-4821',
     type: 'sweeper',
+    driverId: 'driver-1',
     driverName: 'Luis Ortega',
     photoUrl: null,
     hasTerminal: true,
@@ -48,7 +49,6 @@ export function buildVehicleDetail(overrides: Partial<VehicleDetail> = {}): Vehi
     ...buildVehicle(),
     companyId: 'company-1',
     companyName: 'Lakeshore Sanitation',
-    driverId: 'driver-1',
     driverPhone: '+13125550102',
     terminalId: '013800482100',
     terminal: {
