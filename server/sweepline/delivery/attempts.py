@@ -33,6 +33,7 @@ class AttemptResult:
 
 def call_sender(senders: Senders, delivery: ClaimedDelivery) -> Awaitable[None] | None:
     """Return the sender's coroutine, or None if the delivery's channel is not configured."""
+    key = delivery.idempotency_key
     match delivery.queue.channel:
         case DeliveryChannel.PUSH if senders.push:
             return senders.push.send(
@@ -41,12 +42,12 @@ def call_sender(senders: Senders, delivery: ClaimedDelivery) -> Awaitable[None] 
                 delivery.body,
                 delivery.data,
                 devices=delivery.devices,
-                idempotency_key=delivery.id,
+                idempotency_key=key,
             )
         case DeliveryChannel.SMS if senders.sms:
-            return senders.sms.send(delivery.address, delivery.body, idempotency_key=delivery.id)
+            return senders.sms.send(delivery.address, delivery.body, idempotency_key=key)
         case DeliveryChannel.VOICE if senders.voice:
-            return senders.voice.send(delivery.address, delivery.body, idempotency_key=delivery.id)
+            return senders.voice.send(delivery.address, delivery.body, idempotency_key=key)
         case DeliveryChannel.MAIL if senders.mail:
             return senders.mail.send(delivery.address, delivery.title, delivery.body)
     return None
@@ -70,7 +71,7 @@ def handle_failure(delivery: ClaimedDelivery, error: Exception) -> AttemptResult
         return AttemptResult(delivery, is_delivered=False, retry_delay=retry_delay)
     logger.error(
         "delivery_failed",
-        delivery_id=str(delivery.id),
+        idempotency_key=str(delivery.idempotency_key),
         user_id=str(delivery.user_id),
         channel=delivery.queue.channel,
         priority=delivery.queue.priority,
@@ -83,8 +84,8 @@ def handle_failure(delivery: ClaimedDelivery, error: Exception) -> AttemptResult
 
 async def record_results(session: AsyncSession, results: Sequence[AttemptResult]) -> set[UUID]:
     """Return the IDs of the notices whose counts changed."""
-    delivered_ids: set[UUID] = set()
-    failed_ids: set[UUID] = set()
+    delivered_ids: set[int] = set()
+    failed_ids: set[int] = set()
     for result in results:
         if result.is_delivered:
             delivered_ids.add(result.delivery.id)

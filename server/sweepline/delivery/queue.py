@@ -34,9 +34,11 @@ CLAIM_STATEMENT = text("""
             FOR UPDATE SKIP LOCKED
         ) AS due
     ))
-    RETURNING id, user_id, channel, priority, address, title, data, failure_count, coalesce(
-        body, (SELECT concat_ws(chr(10), title, body) FROM notices WHERE notices.id = notice_id)
-    ) AS body
+    RETURNING
+        id, idempotency_key, user_id, channel, priority, address, title, data, failure_count,
+        coalesce(
+            body, (SELECT title || chr(10) || body FROM notices WHERE notices.id = notice_id)
+        ) AS body
 """)
 
 
@@ -47,7 +49,8 @@ class QueueKey(NamedTuple):
 
 @dataclass(frozen=True)
 class ClaimedDelivery:
-    id: UUID
+    id: int
+    idempotency_key: UUID
     queue: QueueKey
     user_id: UUID
     address: str
@@ -80,6 +83,7 @@ async def claim_deliveries(
     return [
         ClaimedDelivery(
             id=row.id,
+            idempotency_key=row.idempotency_key,
             queue=QueueKey(DeliveryChannel(row.channel), DeliveryPriority(row.priority)),
             user_id=row.user_id,
             address=row.address,
@@ -122,7 +126,7 @@ async def schedule_retry(
 
 
 async def finish_deliveries(
-    session: AsyncSession, delivered_ids: set[UUID], failed_ids: set[UUID]
+    session: AsyncSession, delivered_ids: set[int], failed_ids: set[int]
 ) -> set[UUID]:
     """Delete the deliveries and return the IDs of the notices whose counts changed.
 

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, func, text
+from sqlalchemy import JSON, BigInteger, ForeignKey, Identity, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.models.base import Base, CreationTime
@@ -32,9 +32,11 @@ class Delivery(Base):
         Index(None, "sos_call_id", postgresql_where=text("sos_call_id IS NOT NULL")),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    idempotency_key: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    notice_id: Mapped[UUID | None] = mapped_column(ForeignKey("notices.id", ondelete="CASCADE"))
+    # No foreign key: notices are never deleted, and its check would slow every bulk insert.
+    notice_id: Mapped[UUID | None]
     sos_call_id: Mapped[UUID | None] = mapped_column(ForeignKey("sos_calls.id", ondelete="CASCADE"))
     channel: Mapped[DeliveryChannel]
     priority: Mapped[DeliveryPriority]
