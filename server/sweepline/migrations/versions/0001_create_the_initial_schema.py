@@ -561,7 +561,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_alarm_actions_user_id"), "alarm_actions", ["user_id"], unique=False)
     op.create_table(
         "deliveries",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "idempotency_key",
+            sa.Uuid(),
+            server_default=sa.text("gen_random_uuid()"),
+            nullable=False,
+        ),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("notice_id", sa.Uuid(), nullable=True),
         sa.Column("sos_call_id", sa.Uuid(), nullable=True),
@@ -583,9 +589,6 @@ def upgrade() -> None:
         sa.Column("data", sa.JSON(), server_default="{}", nullable=False),
         sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["notice_id"], ["notices.id"], name=op.f("fk_deliveries_notice_id"), ondelete="CASCADE"
-        ),
         sa.ForeignKeyConstraint(
             ["sos_call_id"],
             ["sos_calls.id"],
