@@ -18,28 +18,24 @@ import { useFormMutation } from '../components/useFormMutation';
 import { useAccountRequests } from '../features/account/useAccountRequests';
 import { CurrentPasswordField, NewPasswordField } from '../features/authentication/fields';
 import { currentPasswordSchema, newPasswordSchema } from '../features/authentication/schemas';
-import type { StackScreenProps } from '../lib/routes';
 
 const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
 
-export function ChangePasswordScreen({
-  navigation,
-}: StackScreenProps<'ChangePassword'>): ReactNode {
+export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'password' });
   const { changePassword } = useAccountRequests();
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { discardPrompt, allowExit } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, closeScreen } = useDiscardPrompt(form.formState.isDirty);
   const { submitForm, isPending, error } = useFormMutation(form, async (passwords) => {
     await changePassword(passwords);
     showToast(t('saved'));
-    allowExit();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

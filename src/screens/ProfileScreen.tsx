@@ -21,9 +21,8 @@ import { buildProfileSchema, hasIdentifierChange } from '../features/account/pro
 import { useAccountRequests } from '../features/account/useAccountRequests';
 import { CurrentPasswordField, NameField } from '../features/authentication/fields';
 import { formatPhone } from '../lib/formatPhone';
-import type { StackScreenProps } from '../lib/routes';
 
-export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): ReactNode {
+export function ProfileScreen(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'profile' });
   const user = useCurrentUser();
   const { defaultCountry } = useServices().settings;
@@ -40,12 +39,11 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): Reac
   const { control } = form;
   const [phone, email] = useWatch({ control, name: ['phone', 'email'] });
   const needsPassword = hasIdentifierChange(user, phone, email, defaultCountry);
-  const { discardPrompt, allowExit } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, closeScreen } = useDiscardPrompt(form.formState.isDirty);
   const { submitForm, isPending, error } = useFormMutation(form, async (profile) => {
     await updateProfile(needsPassword ? profile : { name: profile.name });
     showToast(t('saved'));
-    allowExit();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -9,6 +9,8 @@ interface DiscardPrompt {
   discardPrompt: ReactNode;
   /** Call before navigating away after a successful save. */
   allowExit: () => void;
+  /** Goes back without a prompt, unless the user has left while the save was pending. */
+  closeScreen: () => void;
 }
 
 /** Asks for confirmation before the route is removed while `hasChanges` is true. */
@@ -23,9 +25,15 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
     else setBlockedAction(data.action);
   });
 
+  function allowExit(): void {
+    isExitAllowed.current = true;
+  }
+
   return {
-    allowExit: () => {
-      isExitAllowed.current = true;
+    allowExit,
+    closeScreen() {
+      allowExit();
+      if (navigation.isFocused()) navigation.goBack();
     },
     discardPrompt: blockedAction && (
       <ConfirmationSheet

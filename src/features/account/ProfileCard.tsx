@@ -14,9 +14,7 @@ export function ProfileCard({ onPress }: { onPress?: () => void }): ReactNode {
     <Card onPress={onPress} accessibilityHint={onPress && t('editProfile')} style={styles.card}>
       <Avatar name={name} size={56} />
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="heading">{name}</Text>
         <Text variant="label" color="textSecondary">
           {joinDetails(t(`common:roles.${role}`), role === 'driver' && companyName)}
         </Text>

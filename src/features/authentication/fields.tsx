@@ -66,6 +66,7 @@ export function NewPasswordField<Values extends FieldValues, Output>(
     <FormTextField
       isPassword
       label={t('newPassword')}
+      placeholder={t('newPasswordPlaceholder')}
       hint={t('newPasswordHint', passwordLimits)}
       autoComplete="new-password"
       {...props}

@@ -8,6 +8,7 @@ export const authentication = {
     password: 'Password',
     passwordPlaceholder: 'Your password',
     newPassword: 'New password',
+    newPasswordPlaceholder: 'Choose a password',
     newPasswordHint: 'At least {{minLength}} characters',
     code: 'Six-digit code',
   },

@@ -11,6 +11,7 @@ export const authentication: Translation<typeof english> = {
     password: '密码',
     passwordPlaceholder: '你的密码',
     newPassword: '新密码',
+    newPasswordPlaceholder: '设置密码',
     newPasswordHint: '至少 {{minLength}} 个字符',
     code: '六位验证码',
   },

@@ -1,5 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'msw';
 
+import { advanceTime } from '../../../../test/clock';
 import { buildUser } from '../../../../test/factories/users';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
@@ -28,6 +30,22 @@ it('leaves the screen without a discard prompt after saving', async () => {
   const { navigation } = await saveProfile({ Name: 'Dana Park' });
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
+});
+
+it('stays on the next screen if a save completes after the user has left', async () => {
+  mockRoute('patch', '/me', async () => {
+    await delay(10_000);
+    return buildUser();
+  });
+  const { navigation } = await saveProfile({ Name: 'Dana Park' });
+  await pressButton('Back');
+  await pressButton('Discard changes');
+  act(() => navigation.navigate('Drivers'));
+
+  await advanceTime(10_000);
+
+  await screen.findByText('Profile saved');
+  expect(navigation.getCurrentRoute()?.name).toBe('Drivers');
 });
 
 it('treats another spelling of an identifier as unchanged', async () => {
