@@ -27,6 +27,7 @@ export function GeofenceEditorScreen({
   const geofence = query.data?.find(({ id }) => id === geofenceId);
 
   function closeEditor(savedId: string): void {
+    if (!navigation.isFocused()) return;
     if (isForVehicleForm) navigation.popTo('VehicleForm', { geofenceId: savedId }, { merge: true });
     else navigation.goBack();
   }

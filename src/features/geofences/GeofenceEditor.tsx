@@ -1,18 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { MapButton } from '../../components/map/MapButton';
 import { buildGeofenceSource } from '../../components/map/sources';
 import { SubmitButton } from '../../components/SubmitButton';
-import { ErrorBanner, showToast, useDiscardPrompt } from '../../components/ui';
+import { ErrorBanner, IconButton, showToast, useDiscardPrompt } from '../../components/ui';
 import { useServices } from '../../context/services';
 import type { Coordinate } from '../../services/device/map';
-import { useTheme } from '../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import { LocateButton } from '../mapEditor/LocateButton';
 import { MapEditor } from '../mapEditor/MapEditor';
 import { useEditorCamera } from '../mapEditor/useEditorCamera';
-import { describeUsage } from './describeGeofence';
 import { DraftStatus } from './DraftStatus';
 import { GeofenceNameSheet } from './GeofenceNameSheet';
 import { isSelfIntersecting, MIN_VERTEX_COUNT } from './polygons';
@@ -60,39 +59,43 @@ export function GeofenceEditor({ geofence, center, onSaved }: GeofenceEditorProp
   return (
     <MapEditor
       title={geofence?.name ?? t('editor.newTitle')}
-      subtitle={geofence && describeUsage(geofence)}
       accessibilityLabel={t('editor.map')}
       camera={camera}
       sources={sources}
       handles={vertices}
       onPress={draft.addVertex}
       onHandleDragEnd={draft.moveVertex}
-      controls={
-        <>
-          <MapButton
-            icon="arrow-undo-outline"
-            accessibilityLabel={t('editor.undo')}
-            isDisabled={!hasChanges}
-            onPress={draft.undoChange}
-          />
-          <MapButton
-            icon="eraser"
-            accessibilityLabel={t('editor.clear')}
-            isDisabled={vertices.length === 0}
-            onPress={draft.clearVertices}
-          />
-          <LocateButton onLocate={centerCamera} />
-        </>
-      }
+      controls={<LocateButton onLocate={centerCamera} />}
     >
       <DraftStatus vertices={vertices} hasIntersection={hasIntersection} />
       <ErrorBanner error={update.error} />
-      <SubmitButton
-        label={geofence ? t('save') : t('common:continue')}
-        isDisabled={!hasChanges || !isValid}
-        isPending={update.isPending}
-        onPress={() => (geofence ? update.mutate(geofence.id) : setIsNameSheetVisible(true))}
-      />
+      <View style={styles.actions}>
+        <IconButton
+          variant="secondary"
+          style={styles.tool}
+          icon="arrow-undo-outline"
+          accessibilityLabel={t('editor.undo')}
+          isDisabled={!hasChanges}
+          onPress={draft.undoChange}
+        />
+        <IconButton
+          variant="secondary"
+          style={styles.tool}
+          icon="eraser"
+          accessibilityLabel={t('editor.clear')}
+          isDisabled={vertices.length === 0}
+          onPress={draft.clearVertices}
+        />
+        <View style={styles.submit}>
+          {' '}
+          <SubmitButton
+            label={geofence ? t('save') : t('common:continue')}
+            isDisabled={!hasChanges || !isValid}
+            isPending={update.isPending}
+            onPress={() => (geofence ? update.mutate(geofence.id) : setIsNameSheetVisible(true))}
+          />
+        </View>
+      </View>
       <GeofenceNameSheet
         isVisible={isNameSheetVisible}
         title={t('name.createTitle')}
@@ -103,3 +106,9 @@ export function GeofenceEditor({ geofence, center, onSaved }: GeofenceEditorProp
     </MapEditor>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  tool: { width: sizes.control, height: sizes.control, borderRadius: radii.control },
+  submit: { flex: 1, gap: spacing.sm },
+});

@@ -10,14 +10,13 @@ import { createStyles, floatingShadow, radii, spacing } from '../../theme';
 
 interface MapEditorProps extends PropsWithChildren, ComponentProps<typeof MapCanvas> {
   title: string;
-  subtitle?: string;
   /** Buttons that float at the trailing edge, above the panel. */
   controls: ReactNode;
 }
 
 /** A full-screen map with a floating header. `children` fill the panel at the bottom. */
 export function MapEditor(props: MapEditorProps): ReactNode {
-  const { title, subtitle, controls, children, ...canvasProps } = props;
+  const { title, controls, children, ...canvasProps } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const paddingBottom = useBottomPadding();
@@ -28,12 +27,7 @@ export function MapEditor(props: MapEditorProps): ReactNode {
   return (
     <Screen>
       <MapCanvas {...canvasProps} insets={insets} />
-      <MapHeader
-        title={title}
-        subtitle={subtitle}
-        onBack={() => navigation.goBack()}
-        onLayout={measureHeader}
-      />
+      <MapHeader title={title} onBack={() => navigation.goBack()} onLayout={measureHeader} />
       <View style={styles.controls}>{controls}</View>
       <View style={[styles.panel, { paddingBottom }]} onLayout={measurePanel}>
         {children}

@@ -23,6 +23,7 @@ export function IdentityFields({
         control={control}
         name="plate"
         label={t('plate.label')}
+        placeholder={t('plate.placeholder')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

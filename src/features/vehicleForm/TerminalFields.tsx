@@ -44,7 +44,11 @@ export function TerminalFields({ control, vehicle }: VehicleFieldProps): ReactNo
             name="simNumber"
             label={t('simNumber')}
             placeholder={t('optional')}
-            inputMode="tel"
+            // An ICCID can contain letters.
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
             autoComplete="off"
           />
         )}

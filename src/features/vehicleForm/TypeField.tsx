@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components/ui';
 import { createStyles, radii, spacing } from '../../theme';
@@ -14,12 +14,10 @@ const TYPE_PAIRS: VehicleType[][] = [
   ['sweeper', 'compactor'],
   ['tanker', 'other'],
 ];
-const MIN_PAIR_WIDTH = 144;
 
 export function TypeField({ control }: VehicleFieldProps): ReactNode {
   const { t } = useTranslation(['vehicleForm', 'vehicles']);
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { field } = useController({ control, name: 'type' });
 
   function renderOption(type: VehicleType): ReactNode {
@@ -34,7 +32,7 @@ export function TypeField({ control }: VehicleFieldProps): ReactNode {
         style={[styles.option, isSelected && styles.selectedOption]}
       >
         <Icon name={vehicleTypeIcons[type]} size={24} color={color} />
-        <Text variant="caption" weight="medium" color={color}>
+        <Text variant="caption" weight="medium" color={color} align="center" style={styles.label}>
           {t(`vehicles:types.${type}`)}
         </Text>
       </Touchable>
@@ -44,7 +42,7 @@ export function TypeField({ control }: VehicleFieldProps): ReactNode {
   return (
     <View role="radiogroup" aria-label={t('type')} style={styles.group}>
       {TYPE_PAIRS.map((pair) => (
-        <View key={pair[0]} style={[styles.pair, { flexBasis: MIN_PAIR_WIDTH * fontScale }]}>
+        <View key={pair[0]} style={styles.pair}>
           {pair.map(renderOption)}
         </View>
       ))}
@@ -53,10 +51,10 @@ export function TypeField({ control }: VehicleFieldProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   option: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -67,5 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
+  // The width of the longest label, so that the options are equally wide.
+  label: { minWidth: 66 },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

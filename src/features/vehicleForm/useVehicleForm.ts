@@ -68,6 +68,12 @@ export function useVehicleForm(vehicle: VehicleDetail | undefined): VehicleFormS
   );
   useReturnedValues(form);
 
+  function closeForm(destination: 'previousScreen' | 'vehicleList'): void {
+    allowExit();
+    if (destination === 'previousScreen') navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Vehicles' });
+  }
+
   async function savePhoto(vehicleId: string, change: PhotoChange): Promise<void> {
     try {
       await requests.savePhoto(vehicleId, change);
@@ -87,16 +93,15 @@ export function useVehicleForm(vehicle: VehicleDetail | undefined): VehicleFormS
     if (photoChange) await savePhoto(id, photoChange);
     haptics.playFeedback('success');
     showToast(t('saved', { plate }));
-    allowExit();
-    if (vehicle) navigation.goBack();
-    else navigation.popTo('Tabs', { screen: 'Vehicles' });
+    // If another screen opened during the request, the form stays below it as an edit form.
+    if (navigation.isFocused()) closeForm(vehicle ? 'previousScreen' : 'vehicleList');
+    else navigation.setParams({ vehicleId: id });
   });
 
   async function deleteVehicle({ id, plate }: VehicleDetail): Promise<void> {
     await requests.deleteVehicle(id);
     showToast(t('deletion.done', { plate }));
-    allowExit();
-    navigation.popTo('Tabs', { screen: 'Vehicles' });
+    closeForm('vehicleList');
   }
 
   return {

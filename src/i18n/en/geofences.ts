@@ -39,7 +39,7 @@ export const geofences = {
     startHint: 'Go around the area in order. It needs at least {{count}} corners.',
     cornerCount_one: '{{count}} corner',
     cornerCount_other: '{{count}} corners',
-    editHint: 'Tap the map to add a corner. Touch and hold a corner to move it.',
+    editHint: 'Tap to add a corner. Hold and drag a corner to move it.',
     selfIntersecting: 'The edges cross',
     selfIntersectingMessage: 'Move a corner, or undo the last step.',
     cornerLimit: 'An area can have up to {{count}} corners',

@@ -7,6 +7,7 @@ export const vehicleForm = {
   checkField: 'Check “{{field}}” before saving.',
   plate: {
     label: 'Plate',
+    placeholder: 'As shown on the vehicle',
     length: 'A plate has {{minLength}} to {{maxLength}} characters',
   },
   type: 'Vehicle type',
@@ -45,7 +46,8 @@ export const vehicleForm = {
   driver: {
     label: 'Driver',
     none: 'No driver',
-    assigned: 'Drives {{plate}}',
+    assigned_one: '{{count}} driver has another vehicle. To move them, take them off it first.',
+    assigned_other: '{{count}} drivers have another vehicle. To move one, take them off it first.',
     changeTitle: 'Change the driver?',
     changeMessage_one: 'When you save, {{count}} family member loses access to this vehicle.',
     changeMessage_other: 'When you save, {{count}} family members lose access to this vehicle.',
@@ -70,8 +72,7 @@ export const vehicleForm = {
     title: 'Choose the depot',
     map: 'Map for choosing the depot',
     prompt: 'Tap where the vehicle parks',
-    explanation:
-      'A trip starts 200 m from the depot. If the vehicle isn’t back in 24 hours, you get an alarm.',
+    explanation: 'You get an alarm if the vehicle stays over 200 m away for 24 hours.',
     confirm: 'Use this depot',
     enterCoordinates: 'Enter coordinates',
     coordinatesLabel: 'Latitude, longitude',

@@ -10,6 +10,7 @@ export const vehicleForm: Translation<typeof english> = {
   checkField: '保存前请检查“{{field}}”。',
   plate: {
     label: '车牌',
+    placeholder: '与车辆号牌一致',
     length: '车牌应为 {{minLength}} 至 {{maxLength}} 个字符',
   },
   type: '车辆类型',
@@ -47,7 +48,7 @@ export const vehicleForm: Translation<typeof english> = {
   driver: {
     label: '驾驶员',
     none: '不指定驾驶员',
-    assigned: '已分配 {{plate}}',
+    assigned_other: '另有 {{count}} 位驾驶员已分配车辆。如需调动，请先在原车辆上取消分配。',
     changeTitle: '更换驾驶员？',
     changeMessage_other: '保存后，{{count}} 位家属将无法再查看这辆车。',
     change: '更换驾驶员',
@@ -71,7 +72,7 @@ export const vehicleForm: Translation<typeof english> = {
     title: '选择车场',
     map: '用于选择车场的地图',
     prompt: '点按车辆停放的位置',
-    explanation: '车辆驶离车场 200 米即开始行程，24 小时内未返回会发出报警。',
+    explanation: '车辆驶离车场 200 米后，24 小时内未返回会发出报警。',
     confirm: '使用此车场',
     enterCoordinates: '输入坐标',
     coordinatesLabel: '纬度, 经度',
