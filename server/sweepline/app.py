@@ -26,7 +26,7 @@ from sweepline.live import router as live
 from sweepline.live.hub import LiveHub
 from sweepline.notices import router as notices
 from sweepline.playback import router as playback
-from sweepline.scheduler import build_jobs, create_scheduler
+from sweepline.scheduler import build_jobs, run_scheduler
 from sweepline.sharing import router as sharing
 from sweepline.sos import router as sos
 from sweepline.tracking import router as tracking
@@ -62,9 +62,7 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
         context = JobContext(
             state.settings, state.senders, state.session_factory, get_current_time()
         )
-        scheduler = create_scheduler(state.jobs, context)
-        scheduler.start()
-        stack.callback(scheduler.shutdown)
+        await stack.enter_async_context(run_scheduler(state.jobs, context))
         yield
 
 

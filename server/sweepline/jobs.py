@@ -1,7 +1,8 @@
 """The description of a periodic background job."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
 from sweepline.config import Settings
@@ -15,6 +16,7 @@ class JobContext:
     senders: Senders
     session_factory: SessionFactory
     started_at: datetime
+    is_stopping: asyncio.Event = field(default_factory=asyncio.Event)
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,8 @@
 """The schedule of all background jobs."""
 
-from collections.abc import Sequence
+import asyncio
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -16,6 +18,7 @@ from sweepline.sharing import jobs as sharing_jobs
 from sweepline.sos import jobs as sos_jobs
 
 GEOCODER_REFRESH_INTERVAL = timedelta(seconds=30)
+SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def build_jobs(geocoder: Geocoder) -> list[Job]:
@@ -35,15 +38,34 @@ def build_jobs(geocoder: Geocoder) -> list[Job]:
     ]
 
 
-def create_scheduler(jobs: Sequence[Job], context: JobContext) -> AsyncIOScheduler:
-    """Schedule each job to run at start-up and then at its interval."""
+@asynccontextmanager
+async def run_scheduler(jobs: Sequence[Job], context: JobContext) -> AsyncIterator[None]:
+    """Run each job at start-up and then at its interval. On exit, let running jobs finish."""
+    running_tasks: set[asyncio.Future[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        task = asyncio.ensure_future(job.run(context))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
         scheduler.add_job(
-            job.run,
+            run_job,
             "interval",
-            args=[context],
+            args=[job],
+            name=job.run.__name__,
             seconds=job.interval.total_seconds(),
             next_run_time=context.started_at,
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.pause()
+        context.is_stopping.set()
+        if running_tasks:
+            await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        # Cancels the jobs that are still running.
+        scheduler.shutdown()
