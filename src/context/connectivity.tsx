@@ -33,12 +33,9 @@ export function ConnectivityProvider({ children }: PropsWithChildren): ReactElem
   const { isOnline } = useSyncExternalStore(monitor.subscribe, monitor.getSnapshot);
 
   const checkHealth = useCallback(() => {
-    createApiClient({ baseUrl: settings.apiUrl })
+    createApiClient({ baseUrl: settings.apiUrl, connectivity: monitor })
       .GET('/health')
-      .then(
-        () => monitor.recordResponse(),
-        () => monitor.recordFailure(),
-      );
+      .catch(() => undefined);
   }, [monitor, settings.apiUrl]);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createApiClient } from './api/client';
-import { hasErrorStatus } from './api/errors';
+import { hasErrorCode } from './api/errors';
 import type { Schemas } from './api/types';
 import type { ConnectivityMonitor } from './ConnectivityMonitor';
 import type { TokenStore } from './device/types';
@@ -54,7 +54,7 @@ export class SessionStore {
       try {
         await api.POST('/auth/logout');
       } catch (error) {
-        if (!hasErrorStatus(error, 401)) return;
+        if (!hasErrorCode(error, 'unauthenticated')) return;
       }
       const queuedTokens = await this.loadQueuedTokens();
       await this.saveQueuedTokens(queuedTokens.filter((queuedToken) => queuedToken !== token));

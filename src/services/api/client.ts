@@ -33,11 +33,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (isConnectionError(error)) connectivity?.recordFailure();
     },
     async onResponse({ response }) {
-      connectivity?.recordResponse();
       const serverTime = response.headers.get('Date');
       if (serverTime) syncServerClock(serverTime);
-      if (response.status === 401 && token) onTokenRejected?.(token);
-      if (!response.ok) throw new ApiError(response.status, await response.json());
+
+      const error = response.ok ? null : new ApiError(response.status, await response.json());
+      if (error?.code === 'service_unavailable') connectivity?.recordFailure();
+      else connectivity?.recordResponse();
+      if (error?.code === 'unauthenticated' && token) onTokenRejected?.(token);
+      if (error) throw error;
     },
   });
   return client;
@@ -69,4 +72,14 @@ export async function fetchAllPages<Item>(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
+}
+
+/** Options of `useInfiniteQuery` for a paginated list. */
+export const cursorOptions = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
+
+export function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
 }

@@ -32,15 +32,11 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-export function hasErrorStatus(error: unknown, status: number): boolean {
-  return error instanceof ApiError && error.status === status;
-}
-
 export function isConnectionError(error: unknown): boolean {
   return CONNECTION_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
 /** The resource does not exist, or the user may not see it. */
 export function isNotFoundError(error: unknown): boolean {
-  return hasErrorStatus(error, 404);
+  return hasErrorCode(error, 'not_found');
 }

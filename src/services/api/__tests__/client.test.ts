@@ -77,6 +77,29 @@ it('does not count a cancelled request as a connection failure', async () => {
   expect(connectivity.getSnapshot().status).toBe('online');
 });
 
+it.each([
+  [503, 'service_unavailable', 'serverUnreachable'],
+  [500, 'internal_error', 'online'],
+] as const)('maps status=%d, code=%s to connectivity=%s', async (status, code, expectedStatus) => {
+  mockRouteError('get', '/me', status, code);
+  const connectivity = new ConnectivityMonitor();
+  const client = createApiClient({ baseUrl: API_URL, connectivity });
+
+  await client.GET('/me').catch(() => undefined);
+
+  expect(connectivity.getSnapshot().status).toBe(expectedStatus);
+});
+
+it("keeps the token after a proxy's JSON response with status=401", async () => {
+  mockRoute('get', '/me', () => HttpResponse.json({ message: 'Unauthorized' }, { status: 401 }));
+  const onTokenRejected = jest.fn();
+  const client = createApiClient({ baseUrl: API_URL, token: 'token-1', onTokenRejected });
+
+  await client.GET('/me').catch(() => undefined);
+
+  expect(onTokenRejected).not.toHaveBeenCalled();
+});
+
 it('sets the server clock from the Date header', async () => {
   const serverDate = 'Tue, 10 Mar 2026 12:00:00 GMT';
   mockRoute('get', '/me', () => HttpResponse.json({}, { headers: { Date: serverDate } }));
