@@ -12,24 +12,21 @@ import type { CodeInputProps } from './types';
 /** Reads a code with the camera or the keyboard. Without a usable camera, the keyboard leads. */
 export function CodeInput(props: CodeInputProps): ReactNode {
   const { t } = useTranslation(['codes', 'common']);
-  const { qrScanner, urlOpener } = useServices();
+  const { qrScanner } = useServices();
   const { permission, requestPermission } = usePermission(qrScanner);
   const [mode, setMode] = useState<'camera' | 'keyboard' | 'cameraFailed'>('camera');
 
   if (permission === undefined) return null;
 
   if (permission === 'denied' || permission === 'blocked') {
-    const action =
-      permission === 'denied'
-        ? { label: t('scanner.allow'), onPress: requestPermission }
-        : { label: t('common:openSettings'), onPress: () => urlOpener.openSettings() };
+    const label = t(permission === 'denied' ? 'scanner.allow' : 'common:openSettings');
     return (
       <CodeForm {...props}>
         <Banner
           icon="camera-off-outline"
           title={t('scanner.cameraOff')}
           message={t('scanner.cameraOffMessage')}
-          action={action}
+          action={{ label, onPress: requestPermission }}
         />
       </CodeForm>
     );
