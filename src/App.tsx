@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
@@ -17,17 +18,30 @@ import { fontAssets } from './theme';
 SplashScreen.preventAutoHideAsync().catch(console.warn);
 restoreServerClock().catch(console.warn);
 
-export function App({ services }: { services: Services }): ReactNode {
+function AppContent(): ReactNode {
+  const queryClient = useQueryClient();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFonts });
 
+  function handleRenderError(): void {
+    SplashScreen.hide();
+    // Cached data that cannot be rendered would otherwise cause the error on every start.
+    queryClient.clear();
+  }
+
+  return (
+    <ErrorBoundary onError={handleRenderError}>
+      {(areFontsLoaded || fontError) && <RootNavigator onReady={SplashScreen.hide} />}
+    </ErrorBoundary>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
       <LinkedCodeProvider>
         <QueryProvider>
           <SocketProvider>
-            <ErrorBoundary onError={SplashScreen.hide}>
-              {(areFontsLoaded || fontError) && <RootNavigator onReady={SplashScreen.hide} />}
-            </ErrorBoundary>
+            <AppContent />
           </SocketProvider>
         </QueryProvider>
       </LinkedCodeProvider>

@@ -1,7 +1,8 @@
 export const TEMPORARY_API_PORT = 8100;
 export const TEMPORARY_APP_PORT = 8181;
 
-const { E2E_API_URL, E2E_APP_URL } = process.env;
+const E2E_API_URL = process.env.E2E_API_URL;
+const E2E_APP_URL = process.env.E2E_APP_URL;
 if (Boolean(E2E_API_URL) !== Boolean(E2E_APP_URL)) {
   throw new Error(`Set both or neither: E2E_API_URL=${E2E_API_URL}, E2E_APP_URL=${E2E_APP_URL}`);
 }

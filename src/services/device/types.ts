@@ -88,7 +88,7 @@ export interface IncomingLinks {
 }
 
 /** `alarm` is a long vibration that can be felt in a pocket. */
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error' | 'alarm';
+export type HapticFeedback = 'impact' | 'success' | 'warning' | 'error' | 'alarm';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;

@@ -3,7 +3,6 @@ import {
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
-  selectionAsync,
 } from 'expo-haptics';
 import { Vibration } from 'react-native';
 
@@ -12,7 +11,6 @@ import type { HapticFeedback, Haptics } from '../types';
 const ALARM_VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500];
 
 const feedbackPlayers: Record<HapticFeedback, () => Promise<void>> = {
-  selection: () => selectionAsync(),
   impact: () => impactAsync(ImpactFeedbackStyle.Heavy),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
