@@ -6,16 +6,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, false, func, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sweepline.alarms.schemas import (
-    MAX_UNREAD_COUNT,
-    AlarmCounts,
-)
+from sweepline.alarms.schemas import MAX_UNREAD_COUNT, AlarmCounts
 from sweepline.models import Alarm, User, Vehicle
-from sweepline.models.alarm import (
-    IS_ALARM_ACTIVE,
-    AlarmState,
-    AlarmType,
-)
+from sweepline.models.alarm import IS_ALARM_ACTIVE, AlarmState, AlarmType
 from sweepline.models.user import Role
 from sweepline.visibility import select_visible_vehicles
 
@@ -66,6 +59,7 @@ async def select_filtered_alarms(
     if alarm_filter.state is not None:
         statement = statement.where(Alarm.state == alarm_filter.state)
     if alarm_filter.state in (AlarmState.OPEN, AlarmState.ACKNOWLEDGED):
+        # Redundant, but it lets the planner use the partial index.
         statement = statement.where(IS_ALARM_ACTIVE)
     return statement
 

@@ -7,20 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from sweepline.alarms.queries import AlarmFilter, select_filtered_alarms, select_visible_alarms
-from sweepline.alarms.schemas import (
-    AlarmDetail,
-    AlarmHistoryEntry,
-    AlarmSummary,
-)
+from sweepline.alarms.schemas import AlarmDetail, AlarmHistoryEntry, AlarmSummary
 from sweepline.errors import NotFoundError
 from sweepline.geocoding.geocoder import Geocoder
 from sweepline.geocoding.index import Address
 from sweepline.models import Alarm, User, Vehicle
-from sweepline.models.alarm import (
-    AlarmAction,
-    AlarmCloseReason,
-    AlarmHistoryKind,
-)
+from sweepline.models.alarm import AlarmAction, AlarmCloseReason, AlarmHistoryKind
 from sweepline.pagination import AnyRow, AnySelect, PageRequest, fetch_page
 from sweepline.schemas import Page
 from sweepline.visibility import is_company_admin

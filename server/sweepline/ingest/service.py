@@ -74,7 +74,7 @@ async def insert_new_events(
     return await insert_new_rows(connection, INSERT_EVENTS, rows_by_index)
 
 
-def locate_records(
+def check_geofences(
     records: Sequence[GatewayRecord], vehicles: Sequence[MonitoredVehicle]
 ) -> list[bool]:
     """Return whether each record is inside the geofence of its vehicle."""
@@ -93,7 +93,7 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
     vehicles = await lock_vehicles(session, SELECT_BY_TERMINAL, {"terminal_ids": terminal_ids})
     vehicles_by_terminal = {vehicle.terminal_id: vehicle for vehicle in vehicles}
     new_event_indexes = await insert_new_events(connection, records, vehicles_by_terminal)
-    inside_flags = locate_records(records, vehicles)
+    inside_flags = check_geofences(records, vehicles)
 
     now = get_current_time()
     max_ts = now + MAX_CLOCK_SKEW
@@ -124,6 +124,7 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
 
     if new_positions:
         await connection.execute(INSERT_POSITIONS, build_array_parameters(new_positions))
+    # Only the database knows whether a late position repeats a stored one.
     inserted_indexes = await insert_new_rows(connection, INSERT_LATE_POSITIONS, late_positions)
     for index in late_positions.keys() - inserted_indexes:
         outcomes[index] = Outcome.DUPLICATE

@@ -1,14 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    BigInteger,
-    ForeignKey,
-    Identity,
-    PrimaryKeyConstraint,
-    SmallInteger,
-    false,
-)
+from sqlalchemy import BigInteger, ForeignKey, Identity, PrimaryKeyConstraint, SmallInteger, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sweepline.models.base import Base
