@@ -13,7 +13,7 @@ import {
 } from '../components/ui';
 import { AlarmMap } from '../features/alarms/AlarmMap';
 import { AlarmPanel } from '../features/alarms/AlarmPanel';
-import { useAlarm } from '../features/alarms/queries';
+import { useAlarm, useListedAlarm } from '../features/alarms/queries';
 import type { StackScreenProps } from '../lib/routes';
 import { isNotFoundError } from '../services/api/errors';
 import { radii, sizes } from '../theme';
@@ -23,13 +23,15 @@ export function AlarmDetailScreen({
   route,
 }: StackScreenProps<'AlarmDetail'>): ReactNode {
   const { t } = useTranslation('alarms');
-  const { data: alarm, error, refetch } = useAlarm(route.params.alarmId);
+  const detailQuery = useAlarm(route.params.alarmId);
+  const listedAlarm = useListedAlarm(route.params.alarmId);
+  const { data: alarm = listedAlarm, error, refetch } = detailQuery;
 
-  if (alarm) {
+  if (alarm && !isNotFoundError(error)) {
     return (
       <Screen>
         <AlarmMap alarm={alarm} />
-        <AlarmPanel alarm={alarm} />
+        <AlarmPanel alarm={alarm} detailQuery={detailQuery} />
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ConnectivityBanner } from '../components/ConnectivityBanner';
 import { ListSkeleton, QueryView, Screen, ScrollContent } from '../components/ui';
@@ -37,7 +37,15 @@ export function AlarmsScreen({ route }: StackScreenProps<'Alarms'>): ReactNode {
       <ConnectivityBanner style={styles.banner} />
       <AlarmFilterChips filters={filters} onChange={setFilters} />
       {/* The key resets the scroll offset when the filters change. */}
-      <QueryView key={JSON.stringify(filters)} query={query} skeleton={<ListSkeleton />}>
+      <QueryView
+        key={JSON.stringify(filters)}
+        query={query}
+        skeleton={
+          <View style={styles.skeleton}>
+            <ListSkeleton />
+          </View>
+        }
+      >
         {(alarms) =>
           alarms.length > 0 ? (
             <AlarmList
@@ -59,4 +67,5 @@ export function AlarmsScreen({ route }: StackScreenProps<'Alarms'>): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.screen, marginBottom: spacing.xs },
+  skeleton: { flex: 1, paddingTop: spacing.sm },
 });

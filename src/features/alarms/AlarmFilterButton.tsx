@@ -23,6 +23,12 @@ export function AlarmFilterButton({ filters, onChange }: AlarmFilterButtonProps)
   const plate = useVehicle(filters.vehicleId).data?.plate;
   const closeSheet = () => setVisibleSheet(null);
 
+  function openVehicleSheet(): void {
+    closeSheet();
+    // iOS cannot present a modal until the previous one has unmounted.
+    requestAnimationFrame(() => setVisibleSheet('vehicles'));
+  }
+
   return (
     <>
       <IconButton
@@ -54,7 +60,7 @@ export function AlarmFilterButton({ filters, onChange }: AlarmFilterButtonProps)
             icon="truck"
             title={t('filters.vehicle')}
             value={filters.vehicleId ? plate : t('filters.allVehicles')}
-            onPress={() => setVisibleSheet('vehicles')}
+            onPress={openVehicleSheet}
           />
         </RowGroup>
       </Sheet>

@@ -11,11 +11,12 @@ import { MapHeader } from '../../components/map/MapHeader';
 import { buildGeofenceSource, buildPinSource } from '../../components/map/sources';
 import { CAMERA_DURATION_MS } from '../../components/map/useCameraControl';
 import { useMeasuredHeight } from '../../components/map/useMeasuredHeight';
-import { radii, useTheme } from '../../theme';
-import type { AlarmDetail } from './types';
+import { Icon } from '../../components/ui';
+import { radii, spacing, useTheme } from '../../theme';
+import type { PartialAlarm } from './types';
 
 /** The alarm's location, and the geofence of a boundary alarm. A rounded panel overlaps it. */
-export function AlarmMap({ alarm }: { alarm: AlarmDetail }): ReactNode {
+export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
   const { lat, lng, geofence, plate, vehicleId } = alarm;
   const { t } = useTranslation(['alarms', 'vehicles']);
   const { colors } = useTheme();
@@ -53,7 +54,11 @@ export function AlarmMap({ alarm }: { alarm: AlarmDetail }): ReactNode {
         }}
         onBack={() => navigation.goBack()}
         onLayout={handleHeaderLayout}
-      />
+      >
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
+      </MapHeader>
       {isPanned && (
         <MapButtonColumn insets={insets}>
           <MapButton
@@ -69,4 +74,6 @@ export function AlarmMap({ alarm }: { alarm: AlarmDetail }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: '40%', marginBottom: -radii.sheet },
+  // Lies over the title, which is the touch target.
+  chevron: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
 });

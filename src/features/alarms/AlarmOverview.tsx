@@ -10,9 +10,9 @@ import { spacing } from '../../theme';
 import { alarmStateTones, alarmTypeIcons } from './alarmAppearance';
 import { buildPlaybackParams } from './buildPlaybackParams';
 import { listAlarmFacts } from './describeAlarm';
-import type { AlarmDetail } from './types';
+import type { PartialAlarm } from './types';
 
-export function AlarmOverview({ alarm, now }: { alarm: AlarmDetail; now: number }): ReactNode {
+export function AlarmOverview({ alarm, now }: { alarm: PartialAlarm; now: number }): ReactNode {
   const { t } = useTranslation('alarms');
   const navigation = useNavigation();
   const tone = alarmStateTones[alarm.state];

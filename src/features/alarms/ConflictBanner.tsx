@@ -4,15 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/ui';
 import { capitalizeText } from '../../lib/formatText';
 import { formatAdministratorName } from './describeAlarm';
-import type { AlarmDetail } from './types';
-
-interface ConflictBannerProps {
-  alarm: AlarmDetail;
-  unsavedNote: string;
-}
+import type { HandlingConflict } from './useHandleAlarm';
 
 /** Says who or what handled the alarm before the user's own action reached the server. */
-export function ConflictBanner({ alarm, unsavedNote }: ConflictBannerProps): ReactNode {
+export function ConflictBanner({ alarm, unsavedNote }: HandlingConflict): ReactNode {
   const { t } = useTranslation('alarms');
 
   function buildTitle(): string {

@@ -4,11 +4,11 @@ import { i18n } from '../../i18n';
 import { formatSpeed, formatVoltage } from '../../lib/formatMeasurement';
 import { capitalizeText } from '../../lib/formatText';
 import { formatDayAndTime, formatDuration } from '../../lib/formatTime';
-import type { AlarmDetail, AlarmSummary } from './types';
+import type { AlarmSummary, PartialAlarm } from './types';
 
 const t = i18n.getFixedT(null, 'alarms');
 
-export interface AlarmFact {
+interface AlarmFact {
   label: string;
   value: string;
 }
@@ -53,7 +53,7 @@ export function summarizeAlarm(alarm: AlarmSummary, now: number): string {
 }
 
 /** The rows of the detail screen that apply to the alarm's type. */
-export function listAlarmFacts(alarm: AlarmDetail, now: number): AlarmFact[] {
+export function listAlarmFacts(alarm: PartialAlarm, now: number): AlarmFact[] {
   const { type, value, threshold, geofence } = alarm;
   const conditionSince = capitalizeText(formatDayAndTime(alarm.conditionSince, now));
   const facts: AlarmFact[] = [{ label: t('facts.location'), value: alarm.address }];

@@ -1,13 +1,15 @@
 import {
+  type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from '../../context/api';
 import { queryKeys } from '../../lib/queryKeys';
-import { unwrapData } from '../../services/api/client';
+import { cursorOptions, flattenPages, unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { AlarmDetail, AlarmFilters, AlarmSummary } from './types';
 
@@ -19,9 +21,8 @@ export function useAlarms(filters: AlarmFilters): UseInfiniteQueryResult<AlarmSu
     queryKey: queryKeys.alarms.list(vehicleId, otherFilters),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapData(api.GET('/alarms', { params: { query: { ...filters, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...cursorOptions,
+    select: flattenPages,
   });
 }
 
@@ -44,4 +45,16 @@ export function useAlarm(alarmId: string): UseQueryResult<AlarmDetail> {
     queryKey: queryKeys.alarms.detail(alarmId),
     queryFn: ({ signal }) => unwrapData(api.GET('/alarms/{alarm_id}', { params, signal })),
   });
+}
+
+/** Finds the alarm in an open list, so that its screen opens at once and without a connection. */
+export function useListedAlarm(alarmId: string): AlarmSummary | undefined {
+  return useQueryClient()
+    .getQueriesData<InfiniteData<{ items: AlarmSummary[] }>>({
+      queryKey: queryKeys.alarms.lists,
+      type: 'active',
+    })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === alarmId);
 }

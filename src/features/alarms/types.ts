@@ -5,6 +5,9 @@ export type AlarmDetail = Schemas['AlarmDetail'];
 export type AlarmType = Schemas['AlarmType'];
 export type AlarmState = Schemas['AlarmState'];
 
+/** An alarm from a list, whose detail fields may not have loaded. */
+export type PartialAlarm = AlarmSummary & Partial<AlarmDetail>;
+
 export type AlarmAction = 'acknowledge' | 'close';
 
 export interface AlarmFilters {

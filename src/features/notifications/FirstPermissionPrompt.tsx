@@ -2,14 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useCurrentUser } from '../../context/authentication';
+import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
 import { useFleet } from '../vehicles/queries';
 import { PermissionSheet } from './PermissionSheet';
-import { usePushPermission } from './usePushPermission';
 
 /** Offers notifications once per user, as soon as there is something to be notified about. */
 export function FirstPermissionPrompt(): ReactNode {
   const user = useCurrentUser();
-  const { permission } = usePushPermission();
+  const { permission } = usePermission(useServices().pushGateway);
   const vehicleCount = useFleet().data?.length ?? 0;
   const [isAnswered, setIsAnswered] = useState(true);
   const storageKey = `pushPromptAnswered.${user.id}`;

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, Row, RowGroup } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
+import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
 import type { PushChannel } from '../../services/device/pushGateway';
 import { channelAppearances } from './channelAppearances';
-import { usePushPermission } from './usePushPermission';
 
 /** Explains what notifications are for, before the system prompt or the system settings open. */
 export function PermissionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);
-  const { permission, requestPermission } = usePushPermission();
+  const { permission, requestPermission } = usePermission(useServices().pushGateway);
   const isAdmin = useCurrentUser().role === 'admin';
   const isBlocked = permission === 'blocked';
   const channels: PushChannel[] = isAdmin ? ['sos', 'alarms', 'notices'] : ['alarms', 'notices'];

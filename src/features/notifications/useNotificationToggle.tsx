@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { showErrorToast } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
+import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
 import { useAccountRequests } from '../account/useAccountRequests';
 import { PermissionSheet } from './PermissionSheet';
-import { usePushPermission } from './usePushPermission';
 
 interface NotificationToggle {
   /** The account's setting, which covers both pushes and in-app banners. */
@@ -21,7 +22,7 @@ interface NotificationToggle {
 export function useNotificationToggle(): NotificationToggle {
   const user = useCurrentUser();
   const { updateProfile } = useAccountRequests();
-  const { permission } = usePushPermission();
+  const { permission } = usePermission(useServices().pushGateway);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const mutation = useMutation({
     scope: { id: 'pushEnabled' },

@@ -6,9 +6,9 @@ import { useApi } from '../../context/api';
 import { useIsAppActive } from '../../context/appState';
 import { useConnectivity } from '../../context/connectivity';
 import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
 import { queryKeys } from '../../lib/queryKeys';
 import type { DeviceToken } from '../../services/device/pushGateway';
-import { usePushPermission } from './usePushPermission';
 
 /** Keeps a device token on the server for exactly as long as pushes can be shown. */
 export function usePushRegistration(): void {
@@ -17,7 +17,7 @@ export function usePushRegistration(): void {
   const { pushGateway } = useServices();
   const { isOnline } = useConnectivity();
   const isAppActive = useIsAppActive();
-  const { permission } = usePushPermission();
+  const { permission } = usePermission(pushGateway);
 
   const { mutate: saveToken } = useMutation({
     // Mutations with one scope run in order, so the last token wins.

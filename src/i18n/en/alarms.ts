@@ -88,7 +88,7 @@ export const alarms = {
     acknowledge: {
       action: 'Acknowledge',
       title: 'Acknowledge this alarm?',
-      message: 'Your colleagues will see that you’re handling it.',
+      message: 'Colleagues will see you’re handling it.',
       placeholder: 'What are you doing about it?',
       confirm: 'Acknowledge alarm',
       done: 'Alarm acknowledged',

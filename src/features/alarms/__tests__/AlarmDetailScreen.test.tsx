@@ -2,13 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildPastTimestamp, NOW } from '../../../../test/clock';
 import { buildAlarm } from '../../../../test/factories/alarms';
+import { buildUser } from '../../../../test/factories/users';
 import { getMapFeatures } from '../../../../test/fakes/FakeMap';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
-import { mockRoute, mockRouteError, mockServerOutage } from '../../../../test/server';
+import { renderApp } from '../../../../test/renderApp';
+import { buildPage, mockRoute, mockRouteError, mockServerOutage } from '../../../../test/server';
 import { AlarmDetailScreen } from '../../../screens/AlarmDetailScreen';
 import type { AlarmDetail } from '../types';
-import { MAX_NOTE_LENGTH } from '../useAlarmHandling';
+import { MAX_NOTE_LENGTH } from '../useNoteForm';
 
 const NOTE_LABEL = 'Note (optional)';
 const closedAlarm = buildAlarm({
@@ -91,6 +93,20 @@ it('explains that an alarm is no longer visible', async () => {
   expect(await screen.findByText('Alarm not available')).toBeOnTheScreen();
 });
 
+it('shows a listed alarm whose detail cannot be loaded', async () => {
+  mockRoute('get', '/:topic/unread-count', { count: 0 });
+  mockRoute('get', '/alarms/counts', { open: 1, acknowledged: 0 });
+  mockRoute('get', '/alarms', buildPage([buildAlarm()]));
+  mockRouteError('get', '/alarms/alarm-1', 500, 'internal_error');
+  await renderApp({ user: buildUser({ role: 'family' }) });
+  await pressButton('Alarms');
+
+  await pressButton(/^Speeding/);
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.getByText('W Chicago Ave, River West')).toBeOnTheScreen();
+});
+
 describe('handling', () => {
   it.each([
     ['a user who cannot handle it', { canHandle: false }],
@@ -146,7 +162,7 @@ describe('handling', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('disables the actions while the phone is offline', async () => {
