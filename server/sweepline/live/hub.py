@@ -32,6 +32,7 @@ from sweepline.live.service import Access, load_access, load_status_updates
 DISPATCH_INTERVAL_SECONDS = 0.025
 RECONNECT_DELAY_SECONDS = 1
 LISTENER_TIMEOUT_SECONDS = 5
+QUERY_TIMEOUT_SECONDS = 15
 UNAVAILABLE_REASON = "The database is unavailable"
 
 logger = structlog.get_logger()
@@ -137,10 +138,10 @@ class LiveHub:
             client.outbox.add_message(AccessChangedMessage())
 
     async def _load_access(self, token: str) -> Access:
-        async with self._session_factory.begin() as session:
+        async with asyncio.timeout(QUERY_TIMEOUT_SECONDS), self._session_factory.begin() as session:
             return await load_access(session, self._settings, token)
 
     async def _load_updates(self, vehicle_ids: set[UUID]) -> dict[UUID, StatusUpdate]:
         viewed_ids = self._clients.filter_viewed_vehicle_ids(vehicle_ids)
-        async with self._session_factory() as session:
+        async with asyncio.timeout(QUERY_TIMEOUT_SECONDS), self._session_factory() as session:
             return await load_status_updates(session, self._geocoder, viewed_ids)

@@ -5,6 +5,7 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import text
 
+from sweepline.events import publish_vehicle_changes
 from sweepline.live import hub, router
 from sweepline.live.schemas import CloseCode
 from tests.support.positions import report_position
@@ -99,3 +100,16 @@ async def test_socket_is_refused_while_the_listener_cannot_reconnect(
     await second_socket.send_token(await factory.create_token(admin))
 
     assert await second_socket.receive_close_code() == CloseCode.TRY_AGAIN_LATER
+
+
+async def test_status_query_over_the_timeout_closes_open_sockets(
+    connect_user, admin, vehicle, session, session_factory, monkeypatch
+):
+    socket = await connect_user(admin)
+    monkeypatch.setattr(hub, "QUERY_TIMEOUT_SECONDS", 0.01)
+    await session.execute(text("LOCK TABLE vehicle_states"))
+
+    async with session_factory.begin() as publishing_session:
+        await publish_vehicle_changes(publishing_session, [vehicle.id])
+
+    assert await socket.receive_close_code() == CloseCode.TRY_AGAIN_LATER
