@@ -13,6 +13,7 @@ import {
 } from './e2e/support/environment';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
+const TIME_ZONE = 'America/Chicago';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -36,6 +37,8 @@ const temporaryServers: PlaywrightTestConfig['webServer'] = [
     name: 'API',
     command: `.venv/bin/python -m dev serve --port ${TEMPORARY_API_PORT} --temporary-database`,
     cwd: 'server',
+    // The seed schedules its shifts in local time.
+    env: { TZ: TIME_ZONE },
     url: `${API_URL}/health`,
     timeout: SERVER_START_TIMEOUT_MS,
     // The server drops its database on SIGTERM.
@@ -59,7 +62,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
-    timezoneId: 'America/Chicago',
+    timezoneId: TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,

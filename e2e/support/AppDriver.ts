@@ -5,7 +5,7 @@ import { storageKeys } from '../../src/services/storageKeys';
 import type { Session } from './Backend';
 import { PHONE_INSETS } from './environment';
 import { NetworkControl } from './NetworkControl';
-import { captureScreen, captureVariants } from './screenshots';
+import { captureScreen, captureVariants, preserveMediaQueryEvents } from './screenshots';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 
@@ -19,6 +19,7 @@ export class AppDriver {
   static async create(page: Page): Promise<AppDriver> {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    await preserveMediaQueryEvents(page);
     const network = new NetworkControl(page);
     await network.installRoutes();
     return new AppDriver(page, network);

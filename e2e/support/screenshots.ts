@@ -6,6 +6,18 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const NARROW_VIEWPORT = { width: 320, height: 693 };
 const LARGE_FONT_SCALE = 1.5;
 
+/**
+ * Chromium skips a media query's `change` event if `matches` is read first, as any render can do.
+ * Reading from a separate query object keeps the event, so the app follows each colour scheme.
+ */
+export async function preserveMediaQueryEvents(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (query) =>
+      Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+  });
+}
+
 async function waitForFrames(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
