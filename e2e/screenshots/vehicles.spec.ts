@@ -1,5 +1,8 @@
+import { createReadStream } from 'node:fs';
+
 import type { Schemas } from '../../src/services/api/types';
 import type { Backend, Session } from '../support/Backend';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 
 async function findPlate(backend: Backend, session: Session, state?: Schemas['DisplayState']) {
@@ -97,6 +100,21 @@ test('file states', async ({ app, backend }) => {
   await backend.createClient(admin).DELETE('/vehicles/{vehicle_id}', { params });
   await app.getText('Vehicle no longer available').waitFor();
   await app.captureScreen('vehicles/file-unavailable');
+});
+
+test('vehicle with a photo', async ({ app, backend, request }) => {
+  const admin = await backend.createAdmin();
+  const vehicle = await backend.createVehicle(admin);
+  await backend.sendRecords(vehicle, [{ speedKmh: 0 }]);
+  await request.put(`${API_URL}/vehicles/${vehicle.id}/photo`, {
+    headers: { Authorization: `Bearer ${admin.token}` },
+    multipart: { photo: createReadStream('assets/icon.png') },
+    failOnStatusCode: true,
+  });
+  await app.launch(admin);
+  await app.openVehicleFile(vehicle.plate);
+  await app.page.getByAltText(`Photo of ${vehicle.plate}`).waitFor();
+  await app.captureScreen('vehicles/file-photo');
 });
 
 test('file loading', async ({ app, backend }) => {

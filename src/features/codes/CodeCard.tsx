@@ -8,7 +8,7 @@ import {
   Button,
   ButtonRow,
   Card,
-  Icon,
+  EmptyState,
   showToast,
   Skeleton,
   Text,
@@ -52,18 +52,18 @@ export function CodeCard(props: CodeCardProps): ReactNode {
 
   return (
     <Card>
-      <Text variant="label" color="textSecondary" align="center" style={styles.description}>
-        {description}
-      </Text>
       {isExpired ? (
-        <View style={[styles.frame, styles.expiredFrame]}>
-          <Icon name="time-outline" size={40} color="textSecondary" />
-          <Text weight="medium" color="textSecondary" align="center">
-            {t('card.expired')}
-          </Text>
-        </View>
+        <EmptyState
+          icon="time-outline"
+          tone="warning"
+          title={t('card.expired')}
+          message={t('card.expiredMessage')}
+        />
       ) : (
         <View style={styles.code}>
+          <Text variant="label" color="textSecondary" align="center" style={styles.description}>
+            {description}
+          </Text>
           <View accessible role="img" aria-label={t('card.qrCode')} style={styles.frame}>
             <QRCode
               value={buildCodeLink({ kind, code })}
@@ -110,10 +110,9 @@ export function CodeCardSkeleton(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   skeleton: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.xxl },
-  description: { paddingTop: spacing.sm },
+  description: { maxWidth: 300, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   code: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   frame: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     width: QR_FRAME_SIZE,
@@ -121,5 +120,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.qrBackground,
   },
-  expiredFrame: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.surfaceVariant },
 }));

@@ -58,14 +58,14 @@ export function CodeInput(props: CodeInputProps): ReactNode {
       {permission === 'granted' ? (
         <>
           <CodeScanner {...props} onCameraError={() => setMode('cameraFailed')} />
-          <Text variant="label" color="textSecondary" align="center">
+          <Text color="textSecondary" align="center">
             {props.instruction}
           </Text>
         </>
       ) : (
         <>
           <EmptyState
-            icon="scan"
+            icon="qrcode-scan"
             title={t('scanner.permissionTitle')}
             message={`${props.instruction}\n\n${t('scanner.permissionMessage')}`}
           />

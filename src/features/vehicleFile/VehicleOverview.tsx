@@ -45,10 +45,7 @@ export function VehicleOverview({ vehicle }: { vehicle: VehicleSummary }): React
         )}
         <View style={styles.status}>
           <VehicleTile vehicle={vehicle} size={48} />
-          <View style={styles.statusLines}>
-            <LocationText vehicle={vehicle} />
-            <VehicleStateBadge vehicle={vehicle} isDetailed={false} />
-          </View>
+          <StatusLines vehicle={vehicle} />
         </View>
       </Card>
       {activeAlarmTypes.length > 0 && (
@@ -66,14 +63,19 @@ export function VehicleOverview({ vehicle }: { vehicle: VehicleSummary }): React
   );
 }
 
-function LocationText({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
+function StatusLines({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
   const styles = useStyles();
   const serverTime = useServerTime(1_000);
   const { road, district, position } = vehicle;
 
   return (
-    <View style={styles.location}>
-      <Text weight="medium">{road ?? describeLocation(vehicle)}</Text>
+    <View style={styles.statusLines}>
+      <View style={styles.titleLine}>
+        <Text weight="medium" style={styles.road}>
+          {road ?? describeLocation(vehicle)}
+        </Text>
+        <VehicleStateBadge vehicle={vehicle} isDetailed={false} />
+      </View>
       {position && (
         <Text variant="label" color="textSecondary" isTabular>
           {joinDetails(road && district, formatAge((serverTime - Date.parse(position.ts)) / 1_000))}
@@ -94,13 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   photo: { position: 'absolute', inset: 0 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  statusLines: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  // On a narrow screen, the badge wraps below the text.
-  location: { flexGrow: 1, flexBasis: 140 },
+  statusLines: { flex: 1, gap: spacing.xxs },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  road: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -6,6 +6,7 @@ export const codes: Translation<typeof english> = {
     qrCode: '二维码',
     expiresIn: '{{duration}}后过期',
     expired: '此码已过期',
+    expiredMessage: '已无法再用它加入。',
     renew: '重新生成',
     copy: '复制',
     copied: '已复制',

@@ -128,7 +128,7 @@ describe('scanned code', () => {
 
     scanText('https://example.com/join/K7QM4XPD');
 
-    expect(screen.getByText('That isn’t a Sweepline code')).toBeOnTheScreen();
+    expect(screen.getByText('Not a Sweepline code')).toBeOnTheScreen();
   });
 
   it('joins a company with a driver invitation', async () => {
