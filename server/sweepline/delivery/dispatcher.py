@@ -48,6 +48,8 @@ class Dispatcher:
         await self._publish_count_changes()
 
     async def _start_attempts(self, task_group: asyncio.TaskGroup) -> None:
+        if self._context.is_stopping.is_set():
+            return
         attempt_counts = Counter(self._attempts.values())
         limits = {queue: MAX_CONCURRENCY_PER_QUEUE - attempt_counts[queue] for queue in QUEUES}
         async with self._context.session_factory.begin() as session:
@@ -76,5 +78,5 @@ class Dispatcher:
 
 
 async def dispatch_deliveries(context: JobContext) -> None:
-    """Send deliveries until none is due and none is in progress."""
+    """Send deliveries until none is due or the worker stops, and wait for their results."""
     await Dispatcher(context).run_until_idle()

@@ -1,6 +1,7 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 from sweepline.delivery.dispatcher import MAX_CONCURRENCY_PER_QUEUE, dispatch_deliveries
 from sweepline.delivery.queue import LEASE_DURATION
@@ -8,7 +9,7 @@ from sweepline.delivery.senders import Senders
 from sweepline.models.delivery import DeliveryChannel
 from sweepline.models.user import Role
 from tests.support.notices import send_notice
-from tests.support.senders import BlockingSender, run_dispatcher
+from tests.support.senders import BlockingSender, count_deliveries, run_dispatcher
 from tests.support.sos_calls import send_sos_call
 
 
@@ -104,3 +105,15 @@ async def test_attempt_interrupted_by_a_restart_is_repeated_with_the_same_key(
 
     [(_, options)] = sender.calls
     assert [push.idempotency_key for push in senders.push.sent] == [options["idempotency_key"]]
+
+
+async def test_stopping_worker_finishes_its_attempts_and_claims_no_more(
+    enqueue_push, job_context, session
+):
+    sender = AsyncMock()
+    sender.send.side_effect = lambda *_arguments, **_options: job_context.is_stopping.set()
+    await enqueue_push(count=100)
+
+    await dispatch_deliveries(replace(job_context, senders=Senders(push=sender)))
+
+    assert await count_deliveries(session) == 100 - MAX_CONCURRENCY_PER_QUEUE

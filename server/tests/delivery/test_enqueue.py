@@ -1,14 +1,14 @@
 from uuid import uuid4
 
-from sqlalchemy import delete, func, select
-
 from sweepline.delivery.dispatcher import dispatch_deliveries
 from sweepline.delivery.schemas import NotificationData
 from sweepline.delivery.senders import PushDevice
 from sweepline.delivery.service import Push, enqueue_pushes
-from sweepline.models import AuthToken, Delivery, User
+from sweepline.models import AuthToken
 from sweepline.models.auth_token import PushPlatform
 from sweepline.models.delivery import DeliveryChannel
+from tests.support.senders import count_deliveries
+from tests.support.users import delete_user
 
 
 def build_push(user_id):
@@ -106,6 +106,6 @@ async def test_deleted_recipient_does_not_prevent_other_pushes(
 async def test_account_deletion_removes_pending_deliveries(enqueue_message, session, driver):
     await enqueue_message(DeliveryChannel.SMS)
 
-    await session.execute(delete(User).where(User.id == driver.id))
+    await delete_user(session, driver)
 
-    assert await session.scalar(select(func.count(Delivery.id))) == 0
+    assert await count_deliveries(session) == 0

@@ -2,24 +2,18 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 from structlog.testing import capture_logs
 
 from sweepline.delivery import attempts
 from sweepline.delivery.dispatcher import dispatch_deliveries
 from sweepline.delivery.senders import Senders
-from sweepline.models import Delivery
 from sweepline.models.delivery import DeliveryChannel
-from tests.support.senders import BlockingSender, exhaust_retries
+from tests.support.senders import BlockingSender, count_deliveries, exhaust_retries
 
 
 class EchoingMessenger:
     async def send(self, to, text, *, idempotency_key):
         raise OSError(f"Cannot send text={text} to={to}")
-
-
-async def count_deliveries(session):
-    return await session.scalar(select(func.count(Delivery.id)))
 
 
 async def test_failing_push_gets_one_attempt_and_three_retries(

@@ -2,15 +2,16 @@ import asyncio
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from sweepline.delivery.dispatcher import MAX_CONCURRENCY_PER_QUEUE, dispatch_deliveries
 from sweepline.delivery.queue import LEASE_DURATION, finish_deliveries
 from sweepline.delivery.senders import Senders
-from sweepline.models import Delivery, User
+from sweepline.models import Delivery
 from sweepline.models.user import Role
 from tests.support.notices import send_notice
 from tests.support.senders import BlockingSender, exhaust_retries, run_dispatcher
+from tests.support.users import delete_user
 
 DRIVER_COUNT = 80
 
@@ -29,11 +30,6 @@ def build_count(delivered=0, failed=0, pending=0):
 
 async def get_counts(client, notice):
     return (await client.get(f"/notices/{notice['id']}")).json()["counts"]
-
-
-async def delete_user(session, user):
-    await session.execute(delete(User).where(User.id == user.id))
-    await session.commit()
 
 
 async def test_new_notice_is_delivered_in_the_app_and_pending_by_sms(admin_client, driver):

@@ -1,13 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete
 
 from sweepline.delivery.senders import Senders
-from sweepline.models import AuthToken, User
+from sweepline.models import AuthToken
 from sweepline.models.auth_token import PushPlatform
 from sweepline.models.user import Role
 from tests.support.sos_calls import send_sos_call
+from tests.support.users import delete_user
 
 
 @pytest.fixture
@@ -22,11 +22,6 @@ async def other_company_client(factory, sign_in):
 
 async def list_calls(client, **params):
     return (await client.get("/sos-calls", params=params)).json()["items"]
-
-
-async def delete_user(session, user):
-    await session.execute(delete(User).where(User.id == user.id))
-    await session.commit()
 
 
 async def test_acknowledgement_marks_the_call_received(call_url, admin_client):

@@ -2,7 +2,10 @@ import asyncio
 from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
 
+from sqlalchemy import func, select
+
 from sweepline.delivery.dispatcher import dispatch_deliveries
+from sweepline.models import Delivery
 
 WAIT_TIMEOUT_SECONDS = 15
 
@@ -38,6 +41,10 @@ async def run_dispatcher(job_context):
         task.cancel()
         with suppress(asyncio.CancelledError):
             await task
+
+
+async def count_deliveries(session):
+    return await session.scalar(select(func.count(Delivery.id)))
 
 
 async def exhaust_retries(job_context, clock):
