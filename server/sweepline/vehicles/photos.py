@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from sweepline.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
 
@@ -13,6 +13,14 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
 MAX_STORED_SIZE = (1280, 1280)
 JPEG_QUALITY = 85
+
+
+def apply_exif_orientation(image: Image.Image) -> None:
+    # `exif_transpose` serialises the other tags again, and raises if one of them is malformed.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def decode_photo(upload: BinaryIO) -> Image.Image:
@@ -23,7 +31,8 @@ def decode_photo(upload: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size={image.size}")
         image.thumbnail(MAX_STORED_SIZE)
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        apply_exif_orientation(image)
+        return image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(
             f"photo exceeds the limit of {MAX_MEGAPIXELS} megapixels",

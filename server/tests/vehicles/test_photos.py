@@ -72,6 +72,20 @@ async def test_exif_orientation_is_applied(upload_photo, download_photo):
     assert (await download_photo()).size == (20, 40)
 
 
+async def test_photo_with_a_malformed_exif_tag_is_accepted(upload_photo, download_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = EXIF_ROTATED_90_DEGREES
+    exif[ExifTags.Base.Make] = "text"
+    # Renaming the tag gives XResolution, which must be a number, a text value.
+    malformed_exif = exif.tobytes().replace(
+        ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    await upload_photo(encode_image(size=(40, 20), exif=malformed_exif))
+
+    assert (await download_photo()).size == (20, 40)
+
+
 @pytest.mark.parametrize(
     ("content", "expected_status", "expected_code"),
     [
