@@ -1,4 +1,5 @@
 import type { SosCall } from '../../src/features/sos/types';
+import type { Schemas } from '../../src/services/api/types';
 import { buildPastTimestamp, NOW } from '../clock';
 
 /** An unacknowledged call that arrived 42 seconds ago. */
@@ -39,4 +40,10 @@ export function buildReceivedSosCall(overrides: Partial<SosCall> = {}): SosCall 
 export function buildResolvedSosCall(overrides: Partial<SosCall> = {}): SosCall {
   const resolution = { resolvedAt: NOW, resolvedByName: 'Dana Reyes' };
   return buildReceivedSosCall({ state: 'resolved', ...resolution, ...overrides });
+}
+
+export function buildSosReachability(
+  overrides: Partial<Schemas['SosReachability']> = {},
+): Schemas['SosReachability'] {
+  return { isPushAvailable: true, hasPushToken: true, isVoiceAvailable: true, ...overrides };
 }

@@ -36,7 +36,7 @@ export function ReadinessCard(): ReactNode {
 /** The only prompt for location on this screen: a call in progress never asks. */
 function LocationRow({ hasVehiclePosition }: { hasVehiclePosition: boolean }): ReactNode {
   const { t } = useTranslation('sos');
-  const { location, urlOpener } = useServices();
+  const { location } = useServices();
   const { permission, requestPermission } = usePermission(location);
   const rowProps = { icon: 'location', title: t('location.title') } as const;
 
@@ -51,7 +51,6 @@ function LocationRow({ hasVehiclePosition }: { hasVehiclePosition: boolean }): R
     );
   }
 
-  const isBlocked = permission === 'blocked';
   const deniedKey = hasVehiclePosition ? 'location.denied' : 'location.deniedWithoutVehicle';
   return (
     <Row
@@ -62,8 +61,8 @@ function LocationRow({ hasVehiclePosition }: { hasVehiclePosition: boolean }): R
         <Button
           isCompact
           variant="tonal"
-          label={t(isBlocked ? 'location.settings' : 'location.allow')}
-          onPress={() => void (isBlocked ? urlOpener.openSettings() : requestPermission())}
+          label={t(permission === 'blocked' ? 'location.settings' : 'location.allow')}
+          onPress={() => void requestPermission()}
         />
       }
     />

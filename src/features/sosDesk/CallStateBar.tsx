@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components/ui';
-import { useServerTime } from '../../lib/serverClock';
 import { spacing, useTheme } from '../../theme';
 import type { SosCall } from '../sos/types';
 import { formatWaitingTime } from './formatWaitingTime';
@@ -16,10 +15,9 @@ const RECEIVED_APPEARANCE = {
 } as const;
 
 /** The top of an open call's card: its state and the time since the driver called. */
-export function CallStateBar({ call }: { call: SosCall }): ReactNode {
+export function CallStateBar({ call, now }: { call: SosCall; now: number }): ReactNode {
   const { t } = useTranslation('sosDesk');
   const { colors } = useTheme();
-  const now = useServerTime(1000);
   const isWaiting = call.state === 'sent';
   const { icon, fill, content } = isWaiting ? WAITING_APPEARANCE : RECEIVED_APPEARANCE;
   const name = call.acknowledgedByName;
@@ -31,9 +29,12 @@ export function CallStateBar({ call }: { call: SosCall }): ReactNode {
       <Text variant="label" weight="medium" color={content} style={styles.label}>
         {isWaiting ? t('waiting') : receivedLabel}
       </Text>
-      <Text variant="label" weight="semibold" color={content} isTabular>
-        {formatWaitingTime(call, now)}
-      </Text>
+      <View style={styles.timer}>
+        <Icon name="stopwatch-outline" size={16} color={content} />
+        <Text variant="label" weight="semibold" color={content} isTabular>
+          {formatWaitingTime(call, now)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -47,4 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { flex: 1 },
+  timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -30,12 +30,16 @@ export function OpenCallCard({ call, action }: OpenCallCardProps): ReactNode {
   const { t } = useTranslation('sosDesk');
   const styles = useStyles();
   const callPhone = usePhoneCall();
+  const now = useServerTime(1000);
   const { driverName, driverPhone, position } = call;
+  const positionDetail = position
+    ? joinDetails(t(`sources.${position.source}`), formatAge(differenceInSeconds(now, position.ts)))
+    : t('noPositionDetail');
   const delaySeconds = differenceInSeconds(call.createdAt, call.triggeredAt);
 
   return (
     <Card isPadded={false} style={call.state === 'sent' && styles.waitingCard}>
-      <CallStateBar call={call} />
+      <CallStateBar call={call} now={now} />
       {position && (
         <LocationMap
           coordinate={toCoordinate(position)}
@@ -45,7 +49,7 @@ export function OpenCallCard({ call, action }: OpenCallCardProps): ReactNode {
         />
       )}
       <View style={styles.body}>
-        <LiveCallerSummary call={call} />
+        <CallerSummary call={call} detail={positionDetail} />
         {delaySeconds >= MIN_REPORTED_DELAY_SECONDS && (
           <Text variant="label" weight="medium" color="onWarningContainer">
             {t('delayed', {
@@ -55,7 +59,6 @@ export function OpenCallCard({ call, action }: OpenCallCardProps): ReactNode {
           </Text>
         )}
         <View style={styles.buttons}>
-          <LocationButtons call={call} />
           <ButtonRow>
             <Button
               variant="secondary"
@@ -66,21 +69,11 @@ export function OpenCallCard({ call, action }: OpenCallCardProps): ReactNode {
             />
             {action}
           </ButtonRow>
+          <LocationButtons call={call} />
         </View>
       </View>
     </Card>
   );
-}
-
-function LiveCallerSummary({ call }: { call: SosCall }): ReactNode {
-  const { t } = useTranslation('sosDesk');
-  const now = useServerTime(1000);
-  const { position } = call;
-  const detail = position
-    ? joinDetails(t(`sources.${position.source}`), formatAge(differenceInSeconds(now, position.ts)))
-    : t('noPositionDetail');
-
-  return <CallerSummary call={call} detail={detail} />;
 }
 
 function LocationButtons({ call }: { call: SosCall }): ReactNode {

@@ -67,6 +67,8 @@ export function OpenCallList(): ReactNode {
             </ScrollContent>
           ) : (
             <List
+              // A new call remounts the list, which scrolls it to the top.
+              key={Math.max(...calls.map((call) => Date.parse(call.createdAt)))}
               data={calls}
               keyExtractor={(call) => call.id}
               renderItem={({ item }) => <OpenCallCard call={item} action={renderAction(item)} />}

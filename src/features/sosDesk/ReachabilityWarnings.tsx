@@ -3,27 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps, Row, RowGroup, Text } from '../../components/ui';
+import { Row, RowGroup, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
+import { useServices } from '../../context/services';
+import { usePermission } from '../../context/usePermission';
 import { spacing } from '../../theme';
-import { usePushPermission } from '../notifications/usePushPermission';
 import { useReachability } from './queries';
 
 interface Warning {
   reason: string;
-  remedy?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Set if the administrator can remove the cause. */
+  onPress?: () => void;
 }
 
 function usePushWarning(): Warning | null {
   const { t } = useTranslation('sosDesk', { keyPrefix: 'reachability' });
-  const { permission, requestPermission } = usePushPermission();
+  const { permission, requestPermission } = usePermission(useServices().pushGateway);
   const { data: reachability } = useReachability();
 
   if (!reachability || !permission) return null;
   if (!reachability.isPushAvailable) return { reason: t('unavailable') };
   if (permission !== 'granted') {
-    const onPress = () => void requestPermission();
-    return { reason: t('notificationsOff'), remedy: { label: t('turnOn'), onPress } };
+    return { reason: t('notificationsOff'), onPress: () => void requestPermission() };
   }
   return reachability.hasPushToken ? null : { reason: t('noPushToken') };
 }
@@ -36,8 +37,7 @@ function useVoiceWarning(): Warning | null {
 
   if (!reachability) return null;
   if (!reachability.isVoiceAvailable) return { reason: t('unavailable') };
-  const remedy = { label: t('addPhone'), onPress: () => navigation.navigate('Profile') };
-  return phone ? null : { reason: t('noPhone'), remedy };
+  return phone ? null : { reason: t('noPhone'), onPress: () => navigation.navigate('Profile') };
 }
 
 /** States why an SOS could not reach this administrator while the app is closed. */
@@ -64,9 +64,7 @@ export function ReachabilityWarnings(): ReactNode {
                 tone="warning"
                 title={title}
                 subtitle={warning.reason}
-                trailing={
-                  warning.remedy && <Button isCompact variant="tonal" {...warning.remedy} />
-                }
+                onPress={warning.onPress}
               />
             ),
         )}

@@ -7,11 +7,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { compareAsc } from 'date-fns/compareAsc';
+import { compareDesc } from 'date-fns/compareDesc';
 
 import { useApi } from '../../context/api';
 import { useCurrentUser } from '../../context/authentication';
 import { queryKeys } from '../../lib/queryKeys';
-import { fetchAllPages, unwrapData } from '../../services/api/client';
+import { cursorOptions, fetchAllPages, flattenPages, unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { SosCall } from '../sos/types';
 
@@ -19,15 +21,18 @@ function isWaiting(call: SosCall): boolean {
   return call.state === 'sent';
 }
 
+/** Unacknowledged calls, oldest first; then the others, most recently acknowledged first. */
 function sortByUrgency(calls: SosCall[]): SosCall[] {
-  return [...calls].sort(
-    (first, second) =>
-      Number(isWaiting(second)) - Number(isWaiting(first)) ||
-      Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  return [...calls].sort((first, second) => {
+    if (first.acknowledgedAt && second.acknowledgedAt) {
+      return compareDesc(first.acknowledgedAt, second.acknowledgedAt);
+    }
+    if (first.state === second.state) return compareAsc(first.triggeredAt, second.triggeredAt);
+    return isWaiting(first) ? -1 : 1;
+  });
 }
 
-/** Unacknowledged calls first, and then the oldest first. Only administrators send a request. */
+/** Sends no request unless the user is an administrator. */
 export function useOpenCalls(): UseQueryResult<SosCall[]> {
   const api = useApi();
   const { role } = useCurrentUser();
@@ -57,9 +62,8 @@ export function useResolvedCalls(): UseInfiniteQueryResult<SosCall[]> {
       unwrapData(
         api.GET('/sos-calls', { params: { query: { state: 'resolved', cursor } }, signal }),
       ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...cursorOptions,
+    select: flattenPages,
   });
 }
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildSosReachability } from '../../../../test/factories/sosCalls';
 import { buildUser } from '../../../../test/factories/users';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { pressButton } from '../../../../test/interactions';
@@ -9,8 +10,7 @@ import type { Schemas } from '../../../services/api/types';
 import { ReachabilityWarnings } from '../ReachabilityWarnings';
 
 function renderWarnings(overrides: Partial<Schemas['SosReachability']>, options?: RenderOptions) {
-  const reachability = { isPushAvailable: true, hasPushToken: true, isVoiceAvailable: true };
-  mockRoute('get', '/sos-calls/reachability', { ...reachability, ...overrides });
+  mockRoute('get', '/sos-calls/reachability', buildSosReachability(overrides));
   return renderComponent(<ReachabilityWarnings />, options);
 }
 
@@ -38,7 +38,7 @@ it('opens the system settings when notifications are blocked', async () => {
   services.pushGateway.permission = 'blocked';
   await renderWarnings({ hasPushToken: false }, { services });
 
-  await pressButton('Turn on');
+  await pressButton(/Turn on notifications/);
 
   expect(services.urlOpener.hasOpenedSettings).toBe(true);
 });
@@ -46,7 +46,7 @@ it('opens the system settings when notifications are blocked', async () => {
 it('opens the profile of an administrator with no phone number', async () => {
   const { navigation } = await renderWarnings({}, { user: buildUser({ phone: null }) });
 
-  await pressButton('Add');
+  await pressButton(/Add your phone number/);
 
   expect(navigation.getCurrentRoute()?.name).toBe('Profile');
 });

@@ -1,7 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test/clock';
-import { buildReceivedSosCall, buildSosCall } from '../../../../test/factories/sosCalls';
+import {
+  buildReceivedSosCall,
+  buildSosCall,
+  buildSosReachability,
+} from '../../../../test/factories/sosCalls';
 import { buildUser } from '../../../../test/factories/users';
 import type { FakeServices } from '../../../../test/fakes/services';
 import { pressButton } from '../../../../test/interactions';
@@ -13,9 +17,9 @@ const BANNER_TEXT = 'SOS from Luis Ortega';
 
 beforeEach(() => {
   mockRoute('get', '/sos-calls', buildPage([buildSosCall(), buildReceivedSosCall({ id: '2' })]));
-  mockRoute('get', '/sos-calls/reachability', {});
-  mockRoute('get', '/alarms', buildPage([]));
-  mockRoute('post', '/alarms/read');
+  mockRoute('get', '/sos-calls/reachability', buildSosReachability());
+  mockRoute('get', '/drivers', buildPage([]));
+  mockRoute('get', '/geofences', buildPage([]));
 });
 
 async function renderAlert() {
@@ -44,7 +48,8 @@ it('counts several calls in one banner', async () => {
 
 it('opens the SOS desk from the banner above a stack screen', async () => {
   await renderAlert();
-  await pressButton(/^Alarms/);
+  await userEvent.press(screen.getByLabelText('Me'));
+  await pressButton('Change password');
 
   await userEvent.press(screen.getByText(BANNER_TEXT));
 
