@@ -4,6 +4,7 @@ import { NativeModules, View } from 'react-native';
 
 import type { MapProps } from '../src/services/device/map';
 import { createMapboxMap } from '../src/services/device/mapbox/createMapboxMap';
+import { ThemeProvider } from '../src/theme';
 
 // Both platforms export these two events, but the library's Jest set-up omits them.
 Object.assign(NativeModules.RNMBXModule.EventTypes, {
@@ -27,7 +28,7 @@ export async function renderMapbox(overrides: Partial<MapProps> = {}) {
     onStatusChange: jest.fn(),
     ...overrides,
   };
-  render(<MapboxMap {...props} />);
+  render(<MapboxMap {...props} />, { wrapper: ThemeProvider });
   await act(async () => undefined);
   const frame = screen.UNSAFE_getByType(MapView).findByType(View);
   fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });

@@ -88,5 +88,9 @@ const useStyles = createStyles(({ colors }) => ({
     fontFamily: fontFamilies.regular,
     fontSize: 10,
     color: colors.textSecondary,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.background,
   },
 }));

@@ -55,7 +55,7 @@ export function PlateSearchScreen({ navigation, route }: TabScreenProps<'PlateSe
       </Panel>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollContent contentContainerStyle={styles.content}>
-          <ConnectivityBanner />
+          <ConnectivityBanner message={t('offline')} />
           {plateKey.length < MIN_SEARCH_LENGTH ? (
             <RecentVehicles plateKey={plateKey} />
           ) : (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Text } from '../../components/ui';
-import { joinDetails } from '../../lib/formatText';
-import { formatAge } from '../../lib/formatTime';
+import { capitalizeText, joinDetails } from '../../lib/formatText';
+import { formatRelativeTime } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
 import type { VehicleSummary } from '../vehicles/types';
@@ -15,12 +15,13 @@ import { VehicleTile } from '../vehicles/VehicleTile';
 
 /** Below this screen width, the three buttons fit on one line only when compact. */
 const FULL_SIZE_BUTTONS_WIDTH = 350;
+const CLOCK_INTERVAL_MS = 10_000;
 
 function PositionAge({ ts }: { ts: string }): ReactNode {
-  const serverTime = useServerTime(1000);
+  const serverTime = useServerTime(CLOCK_INTERVAL_MS);
   return (
     <Text variant="label" color="textSecondary" isTabular>
-      {formatAge((serverTime - Date.parse(ts)) / 1000)}
+      {capitalizeText(formatRelativeTime(ts, serverTime))}
     </Text>
   );
 }

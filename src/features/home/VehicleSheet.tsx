@@ -9,8 +9,7 @@ import { VehicleCard } from './VehicleCard';
 
 interface VehicleSheetProps extends Pick<ViewProps, 'onLayout'> {
   vehicle: VehicleSummary;
-  /** The sheet cannot be closed when omitted. */
-  onClose: (() => void) | undefined;
+  onClose: () => void;
 }
 
 export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps): ReactNode {
@@ -18,7 +17,7 @@ export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps):
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !onClose) return;
+    if (Platform.OS !== 'android' || !isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -30,13 +29,13 @@ export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps):
     <BottomSheet
       // By default, VoiceOver treats the whole sheet as one element and cannot reach its buttons.
       accessible={false}
-      enablePanDownToClose={onClose !== undefined}
+      enablePanDownToClose
       handleComponent={null}
       backgroundStyle={styles.background}
       onClose={onClose}
     >
       <BottomSheetView style={styles.content} onLayout={onLayout} onAccessibilityEscape={onClose}>
-        <View style={onClose && styles.handle} />
+        <View style={styles.handle} />
         <VehicleCard vehicle={vehicle} />
       </BottomSheetView>
     </BottomSheet>

@@ -17,8 +17,7 @@ export interface FleetSelection {
   camera: CameraRequest | undefined;
   toggleStateFilter: (state: VehicleState) => void;
   selectVehicle: (vehicleId: string) => void;
-  /** Undefined when the user has one vehicle, which stays selected. */
-  clearSelection: (() => void) | undefined;
+  clearSelection: () => void;
   fitVehicles: () => void;
   releaseCamera: () => void;
 }
@@ -40,17 +39,19 @@ function buildFitMode(vehicles: VehicleSummary[], state: VehicleState | undefine
 }
 
 export function useFleetSelection(vehicles: VehicleSummary[]): FleetSelection {
-  const hasOneVehicle = vehicles.length === 1;
+  const onlyVehicle = vehicles.length === 1 ? vehicles[0] : undefined;
   const [chosenState, setChosenState] = useState<VehicleState>();
-  const [selectedId, setSelectedId] = useState<string>();
+  // Undefined selects the user's only vehicle, and null selects nothing.
+  const [selectedId, setSelectedId] = useState<string | null>();
   const [mode, setMode] = useState(() => buildFitMode(vehicles, undefined));
 
-  const stateFilter = hasOneVehicle ? undefined : chosenState;
+  const stateFilter = onlyVehicle ? undefined : chosenState;
   const shownVehicles = useMemo(
     () => filterVehicles(vehicles, stateFilter),
     [vehicles, stateFilter],
   );
-  const selectedVehicle = vehicles.find(({ id }) => hasOneVehicle || id === selectedId);
+  const selectedVehicle =
+    selectedId === undefined ? onlyVehicle : vehicles.find(({ id }) => id === selectedId);
 
   // Fits again when vehicles join or leave the map, unless the user is looking at something.
   const locatedCount = vehicles.filter(hasPosition).length;
@@ -61,13 +62,14 @@ export function useFleetSelection(vehicles: VehicleSummary[]): FleetSelection {
       setMode(buildFitMode(vehicles, stateFilter));
   }
 
-  const followedPosition = mode.kind === 'follow' ? selectedVehicle?.position : null;
+  const followedPosition =
+    mode.kind === 'follow' ? (selectedVehicle ?? onlyVehicle)?.position : null;
+  const zoom = onlyVehicle && STREET_ZOOM;
   const camera = useMemo(() => {
     if (mode.kind === 'fit') return mode.camera;
     if (!followedPosition) return undefined;
-    const zoom = hasOneVehicle ? STREET_ZOOM : undefined;
     return { center: toCoordinate(followedPosition), zoom, durationMs: CAMERA_DURATION_MS };
-  }, [mode, followedPosition, hasOneVehicle]);
+  }, [mode, followedPosition, zoom]);
 
   const selectVehicle = useCallback((vehicleId: string) => {
     setSelectedId(vehicleId);
@@ -87,7 +89,7 @@ export function useFleetSelection(vehicles: VehicleSummary[]): FleetSelection {
     camera,
     toggleStateFilter: (state) => showVehicles(state === stateFilter ? undefined : state),
     selectVehicle,
-    clearSelection: hasOneVehicle ? undefined : () => setSelectedId(undefined),
+    clearSelection: () => setSelectedId(null),
     fitVehicles: () => showVehicles(stateFilter),
     releaseCamera: () => setMode({ kind: 'free' }),
   };

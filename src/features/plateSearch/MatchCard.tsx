@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 
 import { Button, Card, Divider, Text, Touchable } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
 import { formatRelativeTime } from '../../lib/formatTime';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import type { VehicleSummary } from '../vehicles/types';
 import { VehicleAddress } from '../vehicles/VehicleAddress';
 import { VehicleTile } from '../vehicles/VehicleTile';
@@ -21,9 +21,13 @@ interface MatchCardProps {
 
 export function MatchCard({ vehicle, plateKey, serverTime }: MatchCardProps): ReactNode {
   const { t } = useTranslation(['plateSearch', 'vehicles']);
+  const { colors } = useTheme();
   const openVehicle = useOpenVehicle();
   const [before, match, after] = splitPlate(vehicle.plate, plateKey);
-  const updateTime = vehicle.position && formatRelativeTime(vehicle.position.ts, serverTime);
+  // Non-breaking spaces make the time wrap as a whole on a narrow screen.
+  const updateTime =
+    vehicle.position &&
+    formatRelativeTime(vehicle.position.ts, serverTime).replaceAll(' ', '\u00A0');
 
   return (
     <Card style={styles.card}>
@@ -33,9 +37,7 @@ export function MatchCard({ vehicle, plateKey, serverTime }: MatchCardProps): Re
           <View style={styles.text}>
             <Text weight="semibold">
               {before}
-              <Text weight="semibold" color="primary">
-                {match}
-              </Text>
+              <NativeText style={{ color: colors.primary }}>{match}</NativeText>
               {after}
             </Text>
             <Text variant="label" color="textSecondary">

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApi } from '../../context/api';
+import { useIsAppActive } from '../../context/appState';
 import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
 import { buildPlateKey } from '../vehicles/plates';
@@ -12,14 +14,16 @@ export const MAX_MATCH_COUNT = 20;
 /** The socket covers only tracked vehicles, so the matches are polled. */
 export const MATCH_REFRESH_INTERVAL_MS = 15_000;
 
-export function filterByPlateKey(vehicles: VehicleSummary[], plateKey: string): VehicleSummary[] {
+function filterByPlateKey(vehicles: VehicleSummary[], plateKey: string): VehicleSummary[] {
   return vehicles.filter(({ plate }) => buildPlateKey(plate).includes(plateKey));
 }
 
 /** Searches on every keystroke. A newer `plateKey` cancels the request in flight. */
 export function usePlateSearch(plateKey: string): UseQueryResult<VehicleSummary[]> {
   const api = useApi();
-  return useQuery({
+  const isFocused = useIsFocused();
+  const isActive = useIsAppActive() && isFocused;
+  const search = useQuery({
     queryKey: queryKeys.vehicles.search(plateKey),
     queryFn: async ({ signal }) => {
       const query = { plate: plateKey, limit: MAX_MATCH_COUNT };
@@ -30,7 +34,19 @@ export function usePlateSearch(plateKey: string): UseQueryResult<VehicleSummary[
       const remainingMatches = filterByPlateKey(previousMatches, plateKey);
       return remainingMatches.length > 0 ? remainingMatches : undefined;
     },
-    enabled: useIsFocused(),
-    refetchInterval: MATCH_REFRESH_INTERVAL_MS,
+    enabled: isActive,
   });
+
+  // `refetchInterval` would restart on each socket update to a tracked match, and never elapse.
+  const { refetch } = search;
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setInterval(
+      () => void refetch({ cancelRefetch: false }),
+      MATCH_REFRESH_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isActive, refetch]);
+
+  return search;
 }

@@ -8,6 +8,7 @@ export const plateSearch = {
   trackPlate: 'Track {{plate}}',
   trackAgain: 'Track {{plate}} again',
   recent: 'Recently tracked',
+  offline: 'Recent vehicles show their saved positions',
   start: {
     title: 'Track any vehicle',
     message: 'Any part of the plate will do. Spaces and hyphens don’t matter.',

@@ -10,6 +10,7 @@ export const plateSearch: Translation<typeof english> = {
   trackPlate: '追踪 {{plate}}',
   trackAgain: '再次追踪 {{plate}}',
   recent: '最近追踪',
+  offline: '最近追踪的车辆显示已保存的位置',
   start: {
     title: '追踪任意车辆',
     message: '输入车牌的任意部分即可，空格和连字符不影响搜索。',

@@ -173,6 +173,15 @@ describe('vehicle card', () => {
     },
   );
 
+  it('reopens from the pin of the only vehicle', async () => {
+    await renderHome([SWEEPER], 'driver');
+    act(() => getMapProps().onPress!([9, 9]));
+
+    pressPin('sweeper');
+
+    expect(screen.getByRole('heading', { name: 'SW-4821' })).toBeOnTheScreen();
+  });
+
   it('moves to the only vehicle when its first position arrives', async () => {
     await renderHome([{ ...SWEEPER, ...neverReportedStatus }]);
 
@@ -187,7 +196,7 @@ describe('panel', () => {
     ['admin', 'Add vehicle'],
     ['family', 'Scan share code'],
     ['officer', 'Find a vehicle'],
-  ] as const)('offers an %s without vehicles "%s"', async (role, name) => {
+  ] as const)('offers the %s role "%s" when there are no vehicles', async (role, name) => {
     await renderHome([], role);
 
     expect(screen.getByText('No vehicles yet')).toBeOnTheScreen();

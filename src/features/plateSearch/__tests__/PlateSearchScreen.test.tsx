@@ -4,6 +4,7 @@ import { advanceTime } from '../../../../test/clock';
 import { buildUser } from '../../../../test/factories/users';
 import { buildVehicle } from '../../../../test/factories/vehicles';
 import { renderScreen } from '../../../../test/render';
+import { sendStatusUpdate } from '../../../../test/renderTracking';
 import { buildPage, mockRoute, mockRouteError } from '../../../../test/server';
 import { PlateSearchScreen } from '../../../screens/PlateSearchScreen';
 import type { VehicleSummary } from '../../vehicles/types';
@@ -73,14 +74,16 @@ it('keeps only the results that still match while the next search loads', async 
   expect(screen.queryByText('TK-0482')).toBeNull();
 });
 
-it('refreshes the matches while they are on screen', async () => {
+it('refreshes the matches although one of them receives socket updates', async () => {
   await renderSearch();
-  mockMatches([SWEEPER]);
+  mockMatches([SWEEPER, TANKER]);
   typeText('482');
-  await screen.findByText('1 match');
+  await screen.findByText('2 matches');
   mockMatches([{ ...SWEEPER, address: 'W Lake St, West Loop' }]);
 
-  await advanceTime(MATCH_REFRESH_INTERVAL_MS);
+  await advanceTime(MATCH_REFRESH_INTERVAL_MS / 2);
+  await sendStatusUpdate({ id: 'tanker', state: 'parked' });
+  await advanceTime(MATCH_REFRESH_INTERVAL_MS / 2);
 
   expect(await screen.findByText('W Lake St, West Loop')).toBeOnTheScreen();
 });
