@@ -1,5 +1,6 @@
-/* Text fields draw their own focus border, as they do on a phone. */
+/* As on a phone, text fields draw their own focus border and a sheet opens without one. */
 input:focus,
-textarea:focus {
+textarea:focus,
+[aria-modal] :focus {
   outline: none;
 }

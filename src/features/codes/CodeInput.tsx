@@ -9,12 +9,19 @@ import { CodeForm } from './CodeForm';
 import { CodeScanner } from './CodeScanner';
 import type { CodeInputProps } from './types';
 
+type InputMode = 'camera' | 'keyboard' | 'cameraFailed';
+
 /** Reads a code with the camera or the keyboard. Without a usable camera, the keyboard leads. */
 export function CodeInput(props: CodeInputProps): ReactNode {
   const { t } = useTranslation(['codes', 'common']);
   const { qrScanner } = useServices();
   const { permission, requestPermission } = usePermission(qrScanner);
-  const [mode, setMode] = useState<'camera' | 'keyboard' | 'cameraFailed'>('camera');
+  const [mode, setMode] = useState<InputMode>('camera');
+
+  function switchMode(nextMode: InputMode): void {
+    props.onReset();
+    setMode(nextMode);
+  }
 
   if (permission === undefined) return null;
 
@@ -46,7 +53,7 @@ export function CodeInput(props: CodeInputProps): ReactNode {
           variant="outlined"
           icon="scan"
           label={t('form.scanInstead')}
-          onPress={() => setMode('camera')}
+          onPress={() => switchMode('camera')}
         />
       </CodeForm>
     );
@@ -76,10 +83,7 @@ export function CodeInput(props: CodeInputProps): ReactNode {
         variant="outlined"
         icon="keypad-outline"
         label={t('scanner.typeInstead')}
-        onPress={() => {
-          props.onReset();
-          setMode('keyboard');
-        }}
+        onPress={() => switchMode('keyboard')}
       />
     </ScrollContent>
   );

@@ -11,6 +11,7 @@ import {
   SkeletonGroup,
   Text,
 } from '../../components/ui';
+import { useCurrentUser } from '../../context/authentication';
 import { formatDay } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { radii } from '../../theme';
@@ -29,7 +30,10 @@ interface VehicleFileProps {
 
 export function VehicleFile({ detailQuery, summary }: VehicleFileProps): ReactNode {
   const { t } = useTranslation('navigation');
-  const { canEdit = false, canShare = false } = detailQuery.data ?? {};
+  const user = useCurrentUser();
+  // Predicted until the detail loads, so that the buttons do not shift under the user's finger.
+  const isShareExpected = user.role === 'admin' || summary?.driverId === user.id;
+  const { canEdit = false, canShare = isShareExpected } = detailQuery.data ?? {};
 
   const skeleton = (
     <SkeletonGroup>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
+import { useConnectivity } from '../../context/connectivity';
 import { capitalizeText } from '../../lib/formatText';
-import { formatRelativeTime } from '../../lib/formatTime';
+import { formatRelativeTime, formatTimestamp } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
 import type { VehicleSummary } from './types';
@@ -17,10 +18,12 @@ const CLOCK_INTERVAL_MS = 15_000;
 
 function PositionTime({ ts }: { ts: string }): ReactNode {
   const serverTime = useServerTime(CLOCK_INTERVAL_MS);
+  // "Just now" would make a cached position look live.
+  const formatPositionTime = useConnectivity().isOnline ? formatRelativeTime : formatTimestamp;
 
   return (
     <Text variant="caption" color="textSecondary">
-      {capitalizeText(formatRelativeTime(ts, serverTime))}
+      {capitalizeText(formatPositionTime(ts, serverTime))}
     </Text>
   );
 }

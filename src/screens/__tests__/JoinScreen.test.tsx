@@ -171,6 +171,18 @@ describe('typed code', () => {
     expect(await screen.findByText('A code has 8 letters and digits')).toBeOnTheScreen();
   });
 
+  it('does not carry its error over to the scanner', async () => {
+    mockRouteError('post', '/share-codes/redeem', 404, 'code_invalid');
+    await renderJoin();
+    fireEvent.press(screen.getByRole('button', { name: 'Enter code instead' }));
+    submitTypedCode('K7QM4XPD');
+    await screen.findByText('Code invalid or expired');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Scan the QR code instead' }));
+
+    await waitFor(() => expect(screen.queryByText('Code invalid or expired')).toBeNull());
+  });
+
   it('keeps the text of an invalid code', async () => {
     mockRouteError('post', '/share-codes/redeem', 404, 'code_invalid');
     await renderJoin();

@@ -140,6 +140,14 @@ it('disables the add button while offline', async () => {
   expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeDisabled();
 });
 
+it('shows the time of day and no speed while offline', async () => {
+  const { services } = await renderList([buildVehicle()]);
+
+  act(() => services.network.setConnected(false));
+
+  expect(screen.getByRole('button', { name: /SW-4821/ })).toHaveTextContent(/Moving.*9:40/);
+});
+
 it('loads the list on retry after a server error', async () => {
   mockRouteError('get', '/vehicles', 500, 'internal_error');
   await renderScreen('Vehicles', VehiclesScreen);
