@@ -20,6 +20,7 @@ interface SelectionRowProps extends Omit<RowProps, 'trailing'> {
 /** A switch, checkbox or radio button whose touch target is the whole row. */
 export function SelectionRow({ role, isChecked, ...rowProps }: SelectionRowProps): ReactNode {
   const isActive = isChecked && !rowProps.isDisabled;
+  const inactiveColor = rowProps.isDisabled ? 'border' : 'offline';
   const indicator =
     role === 'switch' ? (
       <SwitchIndicator isChecked={isChecked} isActive={isActive} />
@@ -27,7 +28,7 @@ export function SelectionRow({ role, isChecked, ...rowProps }: SelectionRowProps
       <Icon
         name={indicatorIcons[role][isChecked ? 'checked' : 'unchecked']}
         size={24}
-        color={isActive ? 'primary' : 'offline'}
+        color={isActive ? 'primary' : inactiveColor}
       />
     );
 

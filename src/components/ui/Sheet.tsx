@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '../../theme';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -26,7 +27,12 @@ export interface SheetProps extends PropsWithChildren {
  * another modal while this one is animating out.
  */
 export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactNode {
-  return isVisible ? <VisibleSheet {...sheetProps} /> : null;
+  if (!isVisible) return null;
+  return (
+    <QueuedModal>
+      <VisibleSheet {...sheetProps} />
+    </QueuedModal>
+  );
 }
 
 function VisibleSheet({

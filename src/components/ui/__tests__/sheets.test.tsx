@@ -1,11 +1,54 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps, type PropsWithChildren } from 'react';
 
-import { ConfirmationSheet, OptionSheet } from '..';
+import { ConfirmationSheet, OptionSheet, Sheet } from '..';
 import { advanceTime } from '../../../../test/clock';
 import { renderComponent } from '../../../../test/render';
 
 const ANIMATION_DURATION_MS = 500;
+
+describe('Sheet', () => {
+  function OpenSheet({ title, children }: PropsWithChildren<{ title: string }>) {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <Sheet isVisible={isVisible} title={title} onClose={() => setIsVisible(false)}>
+        {children}
+      </Sheet>
+    );
+  }
+
+  const siblingSheets = (
+    <>
+      <OpenSheet title="First" />
+      <OpenSheet title="Second" />
+    </>
+  );
+
+  it('shows only the first of two sibling sheets', async () => {
+    await renderComponent(siblingSheets);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('First');
+  });
+
+  it('shows a queued sheet after the first one closes', async () => {
+    await renderComponent(siblingSheets);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await advanceTime(ANIMATION_DURATION_MS);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Second');
+  });
+
+  it('shows a nested sheet at once', async () => {
+    await renderComponent(
+      <OpenSheet title="Outer">
+        <OpenSheet title="Inner" />
+      </OpenSheet>,
+    );
+
+    expect(screen.getByText('Inner')).toBeOnTheScreen();
+  });
+});
 
 describe('ConfirmationSheet', () => {
   async function renderSheet(props: Partial<ComponentProps<typeof ConfirmationSheet>> = {}) {
