@@ -61,8 +61,14 @@ function NoticeBadge({ notice: { isRead, counts } }: { notice: Notice }): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 14, paddingBottom: 10 },
+  card: { flexDirection: 'row', padding: 14, paddingBottom: spacing.md },
   content: { flex: 1, gap: spacing.xs },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 24 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 24,
+    marginTop: spacing.xxs,
+  },
   byline: { flex: 1 },
 });

@@ -13,7 +13,7 @@ import { useEffect } from 'react';
 import { useApi } from '../../context/api';
 import { useConnectivity } from '../../context/connectivity';
 import { queryKeys } from '../../lib/queryKeys';
-import { unwrapData } from '../../services/api/client';
+import { cursorOptions, flattenPages, unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { ReviewedDraft } from './draft';
 
@@ -24,10 +24,6 @@ function buildAudience(
   companyId: string | null,
 ): Pick<Schemas['NoticeCreate'], 'audience' | 'companyId'> {
   return companyId === null ? { audience: 'all' } : { audience: 'company', companyId };
-}
-
-function flattenPages({ pages }: InfiniteData<{ items: Notice[] }>): Notice[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** Returns a function that refetches the list, the open notice and the unread count. */
@@ -42,8 +38,7 @@ export function useNotices(): UseInfiniteQueryResult<Notice[]> {
     queryKey: queryKeys.notices.list,
     queryFn: ({ pageParam, signal }) =>
       unwrapData(api.GET('/notices', { params: { query: { cursor: pageParam } }, signal })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorOptions,
     select: flattenPages,
   });
 }
@@ -59,7 +54,7 @@ export function useNotice(noticeId: string): UseQueryResult<Notice> {
         api.GET('/notices/{notice_id}', { params: { path: { notice_id: noticeId } }, signal }),
       ),
     initialData() {
-      const list = queryClient.getQueryData<InfiniteData<{ items: Notice[] }>>(
+      const list = queryClient.getQueryData<InfiniteData<Schemas['Page_NoticeSchema_']>>(
         queryKeys.notices.list,
       );
       return list && flattenPages(list).find((notice) => notice.id === noticeId);

@@ -4,7 +4,7 @@ export const authentication = {
     name: 'Name',
     namePlaceholder: 'Your full name',
     identifier: 'Phone or email',
-    identifierPlaceholder: 'Your phone number or email',
+    identifierPlaceholder: 'Your phone or email',
     password: 'Password',
     passwordPlaceholder: 'Your password',
     newPassword: 'New password',

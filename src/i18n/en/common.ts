@@ -24,7 +24,7 @@ export const common = {
   loadFailed: 'Couldn’t load this',
   cannotConnect: {
     title: "Can't connect",
-    message: 'Check your connection, then try again.',
+    message: 'Check your connection.',
   },
   discardChanges: {
     title: 'Discard your changes?',

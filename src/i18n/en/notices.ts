@@ -43,7 +43,7 @@ export const notices = {
     channelUnavailable: 'Not set up on this server',
     review: 'Review and send',
     confirmTitle: 'Send this notice?',
-    confirmMessage: '“{{title}}” goes to {{audience}}. You can’t edit or recall it afterwards.',
+    confirmMessage: '“{{title}}” goes to {{audience}}. You can’t edit or recall it.',
     confirm: 'Send notice',
     cancel: 'Keep editing',
     sent: 'Notice sent',

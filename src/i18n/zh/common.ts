@@ -27,7 +27,7 @@ export const common: Translation<typeof english> = {
   loadFailed: '加载失败',
   cannotConnect: {
     title: '无法连接',
-    message: '请检查网络后重试。',
+    message: '请检查网络连接。',
   },
   discardChanges: {
     title: '放弃修改？',
