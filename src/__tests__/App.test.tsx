@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../test/factories/users';
 import { buildVehicleDetail } from '../../test/factories/vehicles';
+import { FakeWebSocket } from '../../test/fakes/FakeWebSocket';
 import { createFakeServices } from '../../test/fakes/services';
 import { renderApp } from '../../test/renderApp';
 import { mockRoute } from '../../test/server';
+import { TOKEN_REJECTED_CLOSE_CODE } from '../services/socket/SocketClient';
 
 const SHARE_LINK = 'sweepline://join/K7QM4XPD';
 const familyUser = buildUser({ role: 'family' });
@@ -19,6 +21,15 @@ function mockRedemption() {
   const result = { vehicleId: 'vehicle-1', plate: 'SW-4821', wasAlreadyMember: false };
   return mockRoute('post', '/share-codes/redeem', result);
 }
+
+it('explains a sign-out that the server caused', async () => {
+  await renderApp();
+
+  act(() => FakeWebSocket.getLatest().simulateClose(TOKEN_REJECTED_CLOSE_CODE));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.getByText('You’ve been signed out. Sign in again.')).toBeOnTheScreen();
+});
 
 describe('tabs', () => {
   it.each([

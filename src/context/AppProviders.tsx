@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,16 +6,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { LanguageProvider } from '../i18n';
 import type { Services } from '../services/device/services';
 import { ThemeProvider } from '../theme';
-import { AuthenticationProvider } from './authentication';
+import { AuthenticationProvider, type AuthenticationProviderProps } from './authentication';
 import { ConnectivityProvider } from './connectivity';
 import { ServicesContext } from './services';
 
-interface AppProvidersProps extends PropsWithChildren {
+interface AppProvidersProps extends AuthenticationProviderProps {
   services: Services;
 }
 
 /** The providers whose state outlives a session. */
-export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+export function AppProviders({
+  services,
+  ...authenticationProps
+}: AppProvidersProps): ReactElement {
   return (
     <ServicesContext value={services}>
       <ThemeProvider>
@@ -24,7 +27,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ConnectivityProvider>
-                  <AuthenticationProvider>{children}</AuthenticationProvider>
+                  <AuthenticationProvider {...authenticationProps} />
                 </ConnectivityProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

@@ -8,7 +8,7 @@ import { useServices } from './services';
 /** Returns a client that sends the current token, and signs out if the server rejects it. */
 export function useApi(): ApiClient {
   const { settings } = useServices();
-  const { token, endSession } = useAuthentication();
+  const { token, handleRejectedToken } = useAuthentication();
   const { monitor } = useConnectivityControl();
 
   return useMemo(
@@ -17,8 +17,8 @@ export function useApi(): ApiClient {
         baseUrl: settings.apiUrl,
         token,
         connectivity: monitor,
-        onTokenRejected: endSession,
+        onTokenRejected: handleRejectedToken,
       }),
-    [endSession, monitor, settings.apiUrl, token],
+    [handleRejectedToken, monitor, settings.apiUrl, token],
   );
 }

@@ -25,12 +25,20 @@ interface Authentication {
   signOut: () => Promise<void>;
   /** Signs out on this device only, and only if `token` is still the current token. */
   endSession: (token: string) => void;
+  /** Like `endSession`, but also calls `onSessionExpired`. */
+  handleRejectedToken: (token: string) => void;
+}
+
+export interface AuthenticationProviderProps extends PropsWithChildren {
+  /** Called when the server, not the user, ends the session. */
+  onSessionExpired?: () => void;
 }
 
 const AuthenticationContext = createContext<Authentication | null>(null);
 
 /** Renders its children after it has loaded the stored session, which needs no connection. */
-export function AuthenticationProvider({ children }: PropsWithChildren): ReactElement | null {
+export function AuthenticationProvider(props: AuthenticationProviderProps): ReactElement | null {
+  const { onSessionExpired, children } = props;
   const { pushGateway, settings, tokenStore } = useServices();
   const { isOnline } = useConnectivity();
   const { monitor } = useConnectivityControl();
@@ -89,9 +97,17 @@ export function AuthenticationProvider({ children }: PropsWithChildren): ReactEl
     store.revokeQueuedTokens().catch(console.warn);
   }, [endSession, store, token]);
 
+  const handleRejectedToken = useCallback(
+    (rejectedToken: string) => {
+      if (rejectedToken === currentTokenRef.current) onSessionExpired?.();
+      endSession(rejectedToken);
+    },
+    [endSession, onSessionExpired],
+  );
+
   const authentication = useMemo(
-    () => ({ token, user, startSession, updateUser, signOut, endSession }),
-    [token, user, startSession, updateUser, signOut, endSession],
+    () => ({ token, user, startSession, updateUser, signOut, endSession, handleRejectedToken }),
+    [token, user, startSession, updateUser, signOut, endSession, handleRejectedToken],
   );
 
   if (session === undefined) return null;

@@ -26,7 +26,7 @@ const IsConnectedContext = createContext(false);
 /** Keeps the socket open while a user is signed in, online and has the app in the foreground. */
 export function SocketProvider({ children }: PropsWithChildren): ReactElement {
   const { settings } = useServices();
-  const { token, endSession } = useAuthentication();
+  const { token, handleRejectedToken } = useAuthentication();
   const { isOnline } = useConnectivity();
   const { monitor, checkHealth } = useConnectivityControl();
   const isAppActive = useIsAppActive();
@@ -49,14 +49,23 @@ export function SocketProvider({ children }: PropsWithChildren): ReactElement {
         // Some networks block only WebSockets, so a request decides whether the server is down.
         checkHealth();
       },
-      onTokenRejected: endSession,
+      onTokenRejected: handleRejectedToken,
     });
     client.connect();
     return () => {
       client.disconnect();
       setIsConnected(false);
     };
-  }, [checkHealth, endSession, isAppActive, isOnline, listeners, monitor, settings.apiUrl, token]);
+  }, [
+    checkHealth,
+    handleRejectedToken,
+    isAppActive,
+    isOnline,
+    listeners,
+    monitor,
+    settings.apiUrl,
+    token,
+  ]);
 
   return (
     <ListenersContext value={listeners}>

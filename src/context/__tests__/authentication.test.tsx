@@ -23,23 +23,23 @@ import { useAuthentication } from '../authentication';
 import { HEALTH_CHECK_INTERVAL_MS } from '../connectivity';
 
 function SessionControls() {
-  const { user, signOut, endSession } = useAuthentication();
+  const { user, signOut, handleRejectedToken } = useAuthentication();
   if (!user) return null;
   return (
     <>
       <Button label="Sign out" onPress={signOut} />
-      <Button label="Reject previous token" onPress={() => endSession('previous-token')} />
+      <Button label="Reject previous token" onPress={() => handleRejectedToken('previous-token')} />
     </>
   );
 }
 
-async function waitForSignOut() {
+async function expectSignedOut() {
   await waitFor(() => expect(screen.queryByText('Sign out')).toBeNull());
 }
 
 async function pressSignOut() {
   fireEvent.press(screen.getByText('Sign out'));
-  await waitForSignOut();
+  await expectSignedOut();
 }
 
 beforeEach(() => {
@@ -146,7 +146,7 @@ it('signs out when a request returns status=401', async () => {
 
   await connectSocket();
 
-  await waitForSignOut();
+  await expectSignedOut();
 });
 
 it('signs out when the socket rejects the token', async () => {
@@ -154,7 +154,7 @@ it('signs out when the socket rejects the token', async () => {
 
   act(() => FakeWebSocket.getLatest().simulateClose(TOKEN_REJECTED_CLOSE_CODE));
 
-  await waitForSignOut();
+  await expectSignedOut();
 });
 
 it('stays signed in when the token of a previous session is rejected', async () => {
