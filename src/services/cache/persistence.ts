@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type DehydrateOptions, partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { millisecondsInWeek } from 'date-fns/constants';
 
 import { queryKeys } from '../../lib/queryKeys';
 import { storageKeys } from '../storageKeys';
@@ -11,6 +12,7 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
 /** Android's AsyncStorage cannot read a larger value. */
 export const MAX_CACHE_BYTES = 2_000_000;
 export const CACHE_WRITE_INTERVAL_MS = 5_000;
+export const MAX_QUERY_AGE_MS = millisecondsInWeek;
 
 /** Key prefixes of the queries that survive a restart, in descending priority. */
 export const PERSISTED_QUERY_KEYS: QueryKey[] = [
@@ -30,7 +32,9 @@ function findPriorityIndex(queryKey: QueryKey): number {
 export const dehydrateOptions: DehydrateOptions = {
   // The default also requires status=success, which would drop a query whose refetch failed.
   shouldDehydrateQuery: ({ queryKey, state }) =>
-    state.data !== undefined && findPriorityIndex(queryKey) >= 0,
+    state.data !== undefined &&
+    Date.now() - state.dataUpdatedAt <= MAX_QUERY_AGE_MS &&
+    findPriorityIndex(queryKey) >= 0,
   shouldDehydrateMutation: () => false,
 };
 

@@ -4,7 +4,12 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { buildPosition, buildVehicle } from '../../../../test/factories/vehicles';
 import { queryKeys } from '../../../lib/queryKeys';
 import { ApiError } from '../../api/errors';
-import { dehydrateOptions, MAX_CACHE_BYTES, serializeCache } from '../persistence';
+import {
+  dehydrateOptions,
+  MAX_CACHE_BYTES,
+  MAX_QUERY_AGE_MS,
+  serializeCache,
+} from '../persistence';
 import { createQueryClient } from '../queryClient';
 
 const fleetKey = queryKeys.vehicles.fleet;
@@ -69,6 +74,15 @@ it('keeps the other queries when one query alone exceeds the limit', () => {
   queryClient.setQueryData(queryKeys.geofences, []);
 
   expect(serializeClient(queryClient).keys).toEqual([queryKeys.geofences]);
+});
+
+it('stops persisting a query that has not been updated for a week', () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(queryKeys.vehicles.detail('vehicle-1'), buildVehicle());
+
+  jest.advanceTimersByTime(MAX_QUERY_AGE_MS + 1);
+
+  expect(serializeClient(queryClient).keys).toEqual([]);
 });
 
 it('keeps a query whose refetch failed', async () => {
