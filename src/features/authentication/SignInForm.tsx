@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, ErrorBanner } from '../../components/ui';
+import { Banner, Button, ErrorBanner } from '../../components/ui';
 import { useFormMutation } from '../../components/useFormMutation';
 import { useServices } from '../../context/services';
 import { spacing } from '../../theme';
+import { useLinkedCode } from '../codes/linkedCode';
 import { CurrentPasswordField, IdentifierField } from './fields';
 import { buildIdentifierSchema, currentPasswordSchema } from './schemas';
 import { useSessionRequests } from './useSessionRequests';
@@ -21,6 +22,7 @@ export function SignInForm({ onForgotPassword }: SignInFormProps): ReactNode {
   const { t } = useTranslation('authentication');
   const { defaultCountry } = useServices().settings;
   const { signIn } = useSessionRequests();
+  const { linkedCode } = useLinkedCode();
   const form = useForm({
     resolver: zodResolver(
       z.object({
@@ -34,6 +36,14 @@ export function SignInForm({ onForgotPassword }: SignInFormProps): ReactNode {
 
   return (
     <View style={styles.form}>
+      {linkedCode && (
+        <Banner
+          tone="primary"
+          icon="qr-code-outline"
+          title={t('signIn.linkedCodeTitle')}
+          message={t('signIn.linkedCodeMessage')}
+        />
+      )}
       <IdentifierField
         control={form.control}
         name="identifier"

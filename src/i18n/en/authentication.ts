@@ -24,6 +24,8 @@ export const authentication = {
   signIn: {
     submit: 'Sign in',
     forgotPassword: 'Forgot password?',
+    linkedCodeTitle: 'We have your code',
+    linkedCodeMessage: 'Sign in or create an account to use it.',
     registerPrompt: 'New to Sweepline?',
   },
   register: {

@@ -27,6 +27,8 @@ export const authentication: Translation<typeof english> = {
   signIn: {
     submit: '登录',
     forgotPassword: '忘记密码？',
+    linkedCodeTitle: '已收到你的邀请',
+    linkedCodeMessage: '登录或注册后即可加入。',
     registerPrompt: '还没有账号？',
   },
   register: {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test/clock';
 import { buildUser } from '../../../../test/factories/users';
@@ -7,11 +7,20 @@ import { renderScreen } from '../../../../test/render';
 import { mockNetworkError, mockRoute, mockRouteError } from '../../../../test/server';
 import { SignInScreen } from '../../../screens/SignInScreen';
 import { storageKeys } from '../../../services/storageKeys';
+import { LinkedCodeProvider } from '../../codes/linkedCode';
 
 const session = { token: 'new-token', user: buildUser() };
 
 function renderSignIn() {
-  return renderScreen('SignIn', SignInScreen, { user: null });
+  return renderScreen(
+    'SignIn',
+    (props) => (
+      <LinkedCodeProvider>
+        <SignInScreen {...props} />
+      </LinkedCodeProvider>
+    ),
+    { user: null },
+  );
 }
 
 async function submitCredentials(identifier = 'dana@example.com', password = 'correct horse') {
@@ -85,6 +94,14 @@ it('reports a connection failure after 15 seconds without a response', async () 
   await advanceTime(15_000);
 
   expect(await screen.findByText("Can't connect")).toBeOnTheScreen();
+});
+
+it('explains that a linked code needs an account', async () => {
+  const { services } = await renderSignIn();
+
+  act(() => services.incomingLinks.receiveUrl('sweepline://join/K7QM4XPD'));
+
+  expect(screen.getByText('Sign in or create an account to use it.')).toBeOnTheScreen();
 });
 
 it('passes the typed identifier to the password reset', async () => {
