@@ -8,4 +8,4 @@ export {
   type TextVariant,
 } from './typography';
 export { createStyles } from './createStyles';
-export { darkTheme, lightTheme, ThemeProvider, useTheme, type Theme } from './ThemeProvider';
+export { ThemeProvider, useTheme, type Theme } from './ThemeProvider';

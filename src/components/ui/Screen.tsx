@@ -16,8 +16,6 @@ interface TopBarProps {
   subtitle?: string;
   /** A button at the trailing edge of the top bar. */
   action?: ReactNode;
-  /** Overrides the back button's default of leaving the route. */
-  onBack?: () => void;
 }
 
 interface ScreenProps extends PropsWithChildren<TopBarProps> {
@@ -42,7 +40,7 @@ export function Screen({
   );
 }
 
-function TopBar({ title, subtitle, action, onBack }: TopBarProps): ReactNode {
+function TopBar({ title, subtitle, action }: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -55,7 +53,7 @@ function TopBar({ title, subtitle, action, onBack }: TopBarProps): ReactNode {
         <IconButton
           icon="chevron-back"
           accessibilityLabel={t('back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={navigation.goBack}
           style={styles.backButton}
         />
       )}
