@@ -53,7 +53,6 @@ export const queryKeys = {
   drivers: ['drivers'],
   geofences: ['geofences'],
   companies: ['companies'],
-  pushPermission: ['pushPermission'],
   noticeReach: (companyId: string | null) => ['noticeReach', companyId],
   address: (lat: number, lng: number) => ['address', lat, lng],
 } as const;
