@@ -19,7 +19,7 @@ test('empty start: a new administrator adds a vehicle and sees it in the list', 
   await app.getButton('Use this depot').click();
   await app.getButton('Save vehicle').click();
 
-  await expect(page.getByRole('heading', { name: 'Vehicles' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Vehicles', exact: true })).toBeVisible();
   await expect(app.getButton(new RegExp(plate))).toContainText('Waiting for first signal');
 });
 

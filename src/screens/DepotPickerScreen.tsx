@@ -12,6 +12,7 @@ import { CoordinatesSheet } from '../features/vehicleForm/CoordinatesSheet';
 import { buildDepotSources } from '../features/vehicleForm/depotSources';
 import { useDepotAddress } from '../features/vehicleForm/useDepotAddress';
 import type { Depot, StackScreenProps } from '../lib/routes';
+import type { Coordinate } from '../services/device/map';
 import { useTheme } from '../theme';
 
 export function DepotPickerScreen({
@@ -31,13 +32,19 @@ export function DepotPickerScreen({
     centerCamera(toCoordinate(newDepot));
   }
 
+  function handleMapPress([lng, lat]: Coordinate): void {
+    // The first press zooms in, because the map may still show a whole city or country.
+    if (depot) setDepot({ lat, lng });
+    else selectAndCenterDepot({ lat, lng });
+  }
+
   return (
     <MapEditor
       title={t('title')}
       accessibilityLabel={t('map')}
       camera={camera}
       sources={sources}
-      onPress={([lng, lat]) => setDepot({ lat, lng })}
+      onPress={handleMapPress}
       controls={
         <>
           <MapButton

@@ -9,19 +9,19 @@ import {
 } from '../../components/map/useCameraControl';
 import { useServices } from '../../context/services';
 import { queryKeys } from '../../lib/queryKeys';
-import type { Coordinate, MapCamera } from '../../services/device/map';
+import type { Coordinate } from '../../services/device/map';
 import type { VehicleSummary } from '../vehicles/types';
 
 export const LOCATION_TIMEOUT_MS = 5_000;
 const EDITOR_ZOOM = STREET_ZOOM - 1;
-const WORLD_CAMERA: MapCamera = { center: [0, 25], zoom: 0 };
+const DEFAULT_CAMERA: CameraRequest = { fit: [] };
 
 interface EditorCamera {
   camera: CameraRequest;
   centerCamera: (center: Coordinate) => void;
 }
 
-/** Opens at `initialCoordinates`, or else at the fleet, the phone's location or the whole world. */
+/** Opens at `initialCoordinates`, or else at the fleet or the phone's location. */
 export function useEditorCamera(initialCoordinates: Coordinate[]): EditorCamera {
   const queryClient = useQueryClient();
   const { location } = useServices();
@@ -30,11 +30,11 @@ export function useEditorCamera(initialCoordinates: Coordinate[]): EditorCamera 
     const fleet = queryClient.getQueryData<VehicleSummary[]>(queryKeys.vehicles.fleet) ?? [];
     const fleetCoordinates = fleet.flatMap(({ position }) => position ?? []).map(toCoordinate);
     const fit = initialCoordinates.length > 0 ? initialCoordinates : fleetCoordinates;
-    return fit.length > 0 ? { fit, maxZoom: EDITOR_ZOOM } : WORLD_CAMERA;
+    return fit.length > 0 ? { fit, maxZoom: EDITOR_ZOOM } : DEFAULT_CAMERA;
   });
 
   useEffect(() => {
-    if (camera !== WORLD_CAMERA) return;
+    if (camera !== DEFAULT_CAMERA) return;
     let isCurrent = true;
     void location.getCurrentCoordinates(LOCATION_TIMEOUT_MS).then((position) => {
       if (isCurrent && position) setCamera({ center: toCoordinate(position), zoom: EDITOR_ZOOM });

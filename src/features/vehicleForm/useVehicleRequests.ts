@@ -5,7 +5,7 @@ import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { PickedPhoto } from '../../services/device/types';
-import type { VehicleDetail } from '../vehicles/types';
+import type { VehicleDetail, VehicleSummary } from '../vehicles/types';
 
 export type PhotoChange = PickedPhoto | 'removed';
 
@@ -37,7 +37,14 @@ export function useVehicleRequests(): VehicleRequests {
   }
 
   return {
-    createVehicle: (body) => unwrapData(api.POST('/vehicles', { body })).then(cacheVehicle),
+    async createVehicle(body) {
+      const vehicle = await unwrapData(api.POST('/vehicles', { body }));
+      queryClient.setQueryData<VehicleSummary[]>(
+        queryKeys.vehicles.fleet,
+        (fleet) => fleet && [vehicle, ...fleet.filter(({ id }) => id !== vehicle.id)],
+      );
+      return cacheVehicle(vehicle);
+    },
     updateVehicle(vehicleId, body) {
       const params = buildParams(vehicleId);
       return unwrapData(api.PATCH('/vehicles/{vehicle_id}', { params, body })).then(cacheVehicle);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildVehicleDetail } from '../../../../test/factories/vehicles';
 import { pressButton } from '../../../../test/interactions';
 import {
   DEPOT,
@@ -8,7 +9,7 @@ import {
   saveVehicle,
   selectOption,
 } from '../../../../test/renderVehicleForm';
-import { mockRouteError } from '../../../../test/server';
+import { mockRoute, mockRouteError } from '../../../../test/server';
 import { queryKeys } from '../../../lib/queryKeys';
 
 it('sends the required fields with the default speed limit and voltage', async () => {
@@ -41,6 +42,18 @@ it('opens the vehicle list after saving', async () => {
     name: 'Tabs',
     params: { screen: 'Vehicles' },
   });
+});
+
+it('adds the vehicle to the cached fleet even if the refetch fails', async () => {
+  const { queryClient } = await renderFilledCreateForm();
+  await screen.findByText('W Lake St');
+  const newVehicle = buildVehicleDetail({ id: 'vehicle-2' });
+  mockRoute('post', '/vehicles', newVehicle);
+  mockRouteError('get', '/vehicles', 500, 'internal_error');
+
+  await saveVehicle();
+
+  expect(queryClient.getQueryData(queryKeys.vehicles.fleet)).toContainEqual(newVehicle);
 });
 
 it('normalizes a plate typed in lower case with full-width characters', async () => {

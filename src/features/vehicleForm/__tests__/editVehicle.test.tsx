@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'msw';
 
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
@@ -7,6 +8,7 @@ import { mockRoute, mockRouteError } from '../../../../test/server';
 import { sendServerMessage } from '../../../../test/socket';
 import { VehicleFormScreen } from '../../../screens/VehicleFormScreen';
 
+const RESPONSE_DELAY_MS = 500;
 const NO_TERMINAL = { hasTerminal: false, terminalId: null, terminal: null };
 
 it('sends only the changed fields', async () => {
@@ -20,12 +22,11 @@ it('sends only the changed fields', async () => {
 
 it('does not close a screen that opened during the request', async () => {
   const { navigation, serverVehicle } = await renderEditForm();
-  mockRoute('patch', '/vehicles/:id', () => {
-    act(() => navigation.navigate('Alarms'));
-    return serverVehicle;
-  });
+  mockRoute('patch', '/vehicles/:id', () => delay(RESPONSE_DELAY_MS).then(() => serverVehicle));
+  await pressButton('Save vehicle');
 
-  await saveVehicle();
+  act(() => navigation.navigate('Alarms'));
+  await screen.findByText('SW-4821 saved');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Alarms');
 });
