@@ -9,6 +9,7 @@ from sweepline import __version__, health
 from sweepline.accounts import router as accounts
 from sweepline.alarms import router as alarms
 from sweepline.body_limit import BodyLimitMiddleware
+from sweepline.cache_control import NoStoreMiddleware
 from sweepline.clock import get_current_time
 from sweepline.config import Settings
 from sweepline.database import create_database_engine, create_session_factory
@@ -85,6 +86,7 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
     app.state.record_writer = RecordWriter(app.state.session_factory)
     app.state.jobs = build_jobs(app.state.geocoder)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
