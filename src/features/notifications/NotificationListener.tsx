@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '../../context/services';
+import { useWaitingCalls } from '../sosDesk/queries';
 import { FirstPermissionPrompt } from './FirstPermissionPrompt';
 import { NotificationBanner } from './NotificationBanner';
 import { parseSubject } from './subjects';
@@ -17,6 +18,8 @@ export function NotificationListener(): ReactNode {
   const openSubject = useOpenSubject();
   const { pending, dismissFirst, dismissAll } = useNotificationQueue();
   const [notification] = pending;
+  // The banner would cover that of an unacknowledged SOS call, so notifications stay queued.
+  const isSosWaiting = useWaitingCalls().length > 0;
 
   usePushRegistration();
   useEffect(
@@ -26,7 +29,7 @@ export function NotificationListener(): ReactNode {
 
   return (
     <>
-      {notification && (
+      {notification && !isSosWaiting && (
         <NotificationBanner
           key={notification.id}
           notification={notification}

@@ -1,13 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test/clock';
 import { buildAlarm } from '../../../../test/factories/alarms';
+import { buildSosCall } from '../../../../test/factories/sosCalls';
 import { buildUser } from '../../../../test/factories/users';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { pressButton } from '../../../../test/interactions';
 import { renderComponent } from '../../../../test/render';
 import { renderApp } from '../../../../test/renderApp';
-import { mockRoute } from '../../../../test/server';
+import { buildPage, mockRoute } from '../../../../test/server';
 import { connectSocket, sendServerMessage } from '../../../../test/socket';
 import { BANNER_DURATION_MS } from '../NotificationBanner';
 import { NotificationListener } from '../NotificationListener';
@@ -87,6 +88,16 @@ describe('in-app banner', () => {
     await sendOverSocket(buildMessage('SOS', { type: 'sos', id: SUBJECT_ID }));
 
     expect(screen.queryByText('SOS')).toBeNull();
+  });
+
+  it('is hidden while an SOS call is unacknowledged', async () => {
+    mockRoute('get', '/sos-calls', buildPage([buildSosCall()]));
+    const { queryClient } = await renderListener();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    await sendOverSocket(buildMessage('Speeding'));
+
+    expect(screen.queryByText('Speeding')).toBeNull();
   });
 
   it('opens the subject when it is pressed', async () => {
