@@ -30,7 +30,12 @@ export function VehicleOverview({ vehicle }: { vehicle: VehicleSummary }): React
       {photoUrl && (
         <View style={styles.photoFrame}>
           <Icon name={vehicleTypeIcons[vehicle.type]} size={56} color="textSecondary" />
-          <VehiclePhoto photoUrl={photoUrl} alt={t('file.photo', { plate })} style={styles.photo} />
+          <VehiclePhoto
+            photoUrl={photoUrl}
+            accessible
+            accessibilityLabel={t('file.photo', { plate })}
+            style={styles.photo}
+          />
         </View>
       )}
       <Card isPadded={false}>

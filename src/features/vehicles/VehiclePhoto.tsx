@@ -5,7 +5,10 @@ import { useAuthentication } from '../../context/authentication';
 import { useServices } from '../../context/services';
 import { buildAuthorizationHeaders } from '../../services/api/client';
 
-interface VehiclePhotoProps extends Pick<ImageProps, 'style' | 'alt'> {
+interface VehiclePhotoProps extends Pick<
+  ImageProps,
+  'style' | 'accessible' | 'accessibilityLabel'
+> {
   /** Relative to the API's URL. */
   photoUrl: string;
 }
