@@ -19,9 +19,10 @@ export function VehiclesScreen({ navigation }: TabScreenProps<'Vehicles'>): Reac
   const fleet = useFleet();
   const isAdmin = role === 'admin';
   const count = fleet.data?.length ?? 0;
-  const subtitle = isAdmin
-    ? t('list.companyCount', { count, company: companyName })
-    : t('list.count', { count });
+  const subtitle =
+    isAdmin && companyName
+      ? t('list.companyCount', { count, company: companyName })
+      : t('list.count', { count });
 
   const addButton = (
     <IconButton

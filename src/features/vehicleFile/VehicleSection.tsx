@@ -22,11 +22,12 @@ export function VehicleSection({ vehicle }: { vehicle: VehicleDetail }): ReactNo
         <DetailRow
           label={t('file.driver')}
           value={driverName ?? t('common:none')}
-          {...(driverPhone && {
-            actionIcon: 'call',
-            accessibilityLabel: t('file.callDriver', { name: driverName }),
-            onPress: () => callPhone(driverPhone),
-          })}
+          {...(driverName &&
+            driverPhone && {
+              actionIcon: 'call',
+              accessibilityLabel: t('file.callDriver', { name: driverName }),
+              onPress: () => callPhone(driverPhone),
+            })}
         />
         <DetailRow
           label={t('file.geofence')}
