@@ -53,6 +53,15 @@ test('SOS with location denied', async ({ app, backend }) => {
   await app.captureVariants('sos/location-denied');
 });
 
+test('SOS without a location signal', async ({ app, backend }) => {
+  const { driver } = await createSosCompany(backend);
+  await app.configureFakes({ location: { coordinates: null } });
+  await app.launch(driver);
+  await app.openTab('SOS');
+  await expect(app.getText(/has no signal/)).toBeVisible();
+  await app.captureScreen('sos/no-signal');
+});
+
 test('SOS sending and queued', async ({ app, backend }) => {
   const { driver } = await createSosCompany(backend);
   await app.launch(driver);

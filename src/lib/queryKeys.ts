@@ -50,6 +50,7 @@ export const queryKeys = {
     unreadCount: ['notices', 'unreadCount'],
   },
   share: (vehicleId: string) => ['sharing', vehicleId],
+  hasPhoneLocation: ['hasPhoneLocation'],
   drivers: ['drivers'],
   geofences: ['geofences'],
   companies: ['companies'],

@@ -46,10 +46,9 @@ export function HoldView({ children }: PropsWithChildren): ReactNode {
   );
 
   return (
-    <SosLayout panel={panel} isScrollEnabled={!isHolding}>
+    <SosLayout panel={panel} footer={<EmergencyButton />} isScrollEnabled={!isHolding}>
       {children}
       <ReadinessCard />
-      <EmergencyButton />
       <ConfirmationSheet
         isVisible={isConfirming}
         isDestructive

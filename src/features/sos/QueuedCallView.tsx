@@ -19,25 +19,21 @@ export function QueuedCallView({ call }: { call: QueuedCall }): ReactNode {
   const status = getQueuedCallStatus(call, isOnline);
   const removeCall = () => queue.removeCall(call.request.clientRef);
 
-  if (status === 'refused') {
-    return (
-      <StatusView status={status}>
-        <Button variant="outlined" label={t('sendAnother')} onPress={removeCall} />
-      </StatusView>
-    );
-  }
-
   return (
     <StatusView status={status}>
       {status === 'queued' && <Banner icon="phone-portrait-outline" title={t('keepOpen')} />}
       <Card>
         <Timeline steps={buildQueuedCallSteps(call, now)} />
       </Card>
-      <Button
-        variant="text"
-        label={t('cancellation.action')}
-        onPress={() => setIsCancelling(true)}
-      />
+      {status === 'refused' ? (
+        <Button variant="text" label={t('sendAnother')} onPress={removeCall} />
+      ) : (
+        <Button
+          variant="text"
+          label={t('cancellation.action')}
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
       <ConfirmationSheet
         isVisible={isCancelling}
         isDestructive

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Row, RowGroup } from '../../components/ui';
-import { useServices } from '../../context/services';
-import { usePermission } from '../../context/usePermission';
+import { Row, RowGroup } from '../../components/ui';
 import { vehicleTypeIcons } from '../vehicles/vehicleAppearance';
+import { LocationRow } from './LocationRow';
 import { useAssignedVehicle } from './queries';
 
 /** Shows what a call will include. */
@@ -14,6 +13,7 @@ export function ReadinessCard(): ReactNode {
 
   return (
     <RowGroup>
+      <LocationRow hasVehiclePosition={Boolean(vehicle?.position)} />
       {vehicle ? (
         <Row
           icon={vehicleTypeIcons[vehicle.type]}
@@ -28,43 +28,6 @@ export function ReadinessCard(): ReactNode {
           subtitle={t('vehicle.optional')}
         />
       )}
-      <LocationRow hasVehiclePosition={Boolean(vehicle?.position)} />
     </RowGroup>
-  );
-}
-
-/** The only prompt for location on this screen: a call in progress never asks. */
-function LocationRow({ hasVehiclePosition }: { hasVehiclePosition: boolean }): ReactNode {
-  const { t } = useTranslation('sos');
-  const { location } = useServices();
-  const { permission, requestPermission } = usePermission(location);
-  const rowProps = { icon: 'location', title: t('location.title') } as const;
-
-  if (permission === undefined) return <Row {...rowProps} />;
-  if (permission === 'granted') {
-    return (
-      <Row
-        {...rowProps}
-        subtitle={t('location.granted')}
-        trailing={<Badge tone="success" icon="checkmark" label={t('location.ready')} />}
-      />
-    );
-  }
-
-  const deniedKey = hasVehiclePosition ? 'location.denied' : 'location.deniedWithoutVehicle';
-  return (
-    <Row
-      {...rowProps}
-      tone="warning"
-      subtitle={t(permission === 'undetermined' ? 'location.undetermined' : deniedKey)}
-      trailing={
-        <Button
-          isCompact
-          variant="tonal"
-          label={t(permission === 'blocked' ? 'location.settings' : 'location.allow')}
-          onPress={() => void requestPermission()}
-        />
-      }
-    />
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,32 +7,38 @@ import { createStyles, spacing } from '../../theme';
 
 interface SosLayoutProps extends PropsWithChildren {
   panel: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   isScrollEnabled?: boolean;
 }
 
 /** A navy panel and the content below it. They scroll together, so that large text fits. */
-export function SosLayout({ panel, isScrollEnabled, children }: SosLayoutProps): ReactNode {
+export function SosLayout({ panel, footer, isScrollEnabled, children }: SosLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <>
       <ScrollContent
         bounces={false}
         scrollEnabled={isScrollEnabled}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={styles.scrollContent}
       >
         {panel}
         <View style={styles.body}>{children}</View>
       </ScrollContent>
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scrollContent: { paddingHorizontal: 0, gap: spacing.lg },
+  scrollContent: { gap: spacing.lg, paddingHorizontal: 0, paddingBottom: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.md },
   statusBarBackground: {
     position: 'absolute',
     top: 0,

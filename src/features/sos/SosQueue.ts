@@ -6,8 +6,8 @@ import { ApiError } from '../../services/api/errors';
 import type { LocationProvider, Unsubscribe } from '../../services/device/types';
 import type { QueuedCall, SosRequest } from './types';
 
-export const RETRY_INTERVAL_MS = 15_000;
-export const LOCATION_TIMEOUT_MS = 3_000;
+const RETRY_INTERVAL_MS = 15_000;
+const LOCATION_TIMEOUT_MS = 3_000;
 /** After a 401 the call stays stored, and is sent when its user has signed in again. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

@@ -1,6 +1,6 @@
 import type { QueuedCall, SosCall } from './types';
 
-export const RESPONSE_TIMEOUT_MS = 60_000;
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 export type CallStatus =
   'sending' | 'queued' | 'refused' | 'noAdmin' | 'unanswered' | SosCall['state'];

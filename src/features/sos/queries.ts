@@ -3,11 +3,30 @@ import { useCallback } from 'react';
 
 import { useApi } from '../../context/api';
 import { useCurrentUser } from '../../context/authentication';
+import { useServices } from '../../context/services';
 import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
 import { useFleet } from '../vehicles/queries';
 import type { VehicleSummary } from '../vehicles/types';
 import type { SosCall, SosRequest } from './types';
+
+const LOCATION_CHECK_TIMEOUT_MS = 15_000;
+const LOCATION_CHECK_INTERVAL_MS = 30_000;
+
+/**
+ * False if location services are off or have no signal. The check also fills the system's cache of
+ * the last position, which a call uses when a new position takes too long.
+ */
+export function useHasPhoneLocation(isEnabled: boolean): boolean | undefined {
+  const { location } = useServices();
+
+  return useQuery({
+    queryKey: queryKeys.hasPhoneLocation,
+    queryFn: () => location.getCurrentCoordinates(LOCATION_CHECK_TIMEOUT_MS).then(Boolean),
+    refetchInterval: LOCATION_CHECK_INTERVAL_MS,
+    enabled: isEnabled,
+  }).data;
+}
 
 /** Null if the driver has no vehicle, and undefined until the fleet has loaded. */
 export function useAssignedVehicle(): VehicleSummary | null | undefined {

@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  COMPACT_FONT_SCALE_LIMIT,
-  Icon,
-  Text,
-  Touchable,
-  useAnnouncement,
-} from '../../components/ui';
+import { COMPACT_FONT_SCALE_LIMIT, Text, Touchable, useAnnouncement } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
 import { useServerTime } from '../../lib/serverClock';
 import { createStyles, radii, spacing } from '../../theme';
@@ -45,7 +39,6 @@ export function SosAlertBanner({ oldestCall, callCount, onPress }: SosAlertBanne
         onPress={onPress}
         style={styles.content}
       >
-        <Icon name="alert-circle" size={28} color="onFill" />
         <View style={styles.text}>
           <Text weight="semibold" color="onFill" {...textProps}>
             {title}

@@ -12,7 +12,7 @@ import { useServices } from '../../context/services';
 import { useWaitingCalls } from './queries';
 import { SosAlertBanner } from './SosAlertBanner';
 
-export const VIBRATION_INTERVAL_MS = 10_000;
+const VIBRATION_INTERVAL_MS = 10_000;
 
 /** Vibrates at once for each new `callId`, and then repeatedly until it is undefined. */
 function useAlertVibration(callId: string | undefined): void {

@@ -126,7 +126,7 @@ it('shows the SOS button when no request has succeeded', async () => {
 it('requests location permission from the Allow button', async () => {
   await renderWithLocationPermission('undetermined');
 
-  await pressButton('Allow');
+  await pressButton(/Allow location/);
 
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
@@ -134,7 +134,7 @@ it('requests location permission from the Allow button', async () => {
 it('opens the system settings when location permission is blocked', async () => {
   const { services } = await renderWithLocationPermission('blocked');
 
-  await pressButton('Settings');
+  await pressButton(/Allow location in Settings/);
 
   expect(services.urlOpener.hasOpenedSettings).toBe(true);
 });
@@ -145,6 +145,15 @@ it('says that the vehicle position replaces a denied location', async () => {
   await renderWithLocationPermission('denied');
 
   expect(await screen.findByText(/last position is sent instead/)).toBeOnTheScreen();
+});
+
+it('warns when the phone has permission but finds no location', async () => {
+  const services = createFakeServices();
+  services.location.coordinates = null;
+
+  await renderSosScreen({ services });
+
+  expect(await screen.findByText('Phone location is off or has no signal')).toBeOnTheScreen();
 });
 
 it('dials the configured emergency number', async () => {

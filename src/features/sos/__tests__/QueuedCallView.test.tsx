@@ -18,9 +18,9 @@ import { connectSocket } from '../../../../test/socket';
 import { SosQueueProvider } from '../SosQueueProvider';
 import type { SosRequest } from '../types';
 
-/** Status 503 fails the call without changing the connectivity status. */
+/** Status 500 fails the call without changing the connectivity status. */
 async function queueCall() {
-  const failedRequests = mockRouteError('post', '/sos-calls', 503, 'service_unavailable');
+  const failedRequests = mockRouteError('post', '/sos-calls', 500, 'internal_error');
   const view = await renderSosScreen();
   await sendSos();
   await screen.findByText(/^Trying again in/);
@@ -124,7 +124,7 @@ it('shows the call as sent when the server lists it after a lost response', asyn
 
 it('keeps the call queued when the server lists an earlier call', async () => {
   mockRoute('get', '/sos-calls', buildPage([buildSosCall()]));
-  mockRouteError('post', '/sos-calls', 503, 'service_unavailable');
+  mockRouteError('post', '/sos-calls', 500, 'internal_error');
   await renderSosScreen();
   await pressButton('Send another SOS');
 

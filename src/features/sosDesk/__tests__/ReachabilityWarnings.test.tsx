@@ -25,7 +25,7 @@ it('shows nothing to a reachable administrator', async () => {
 it.each([
   ['isPushAvailable', 'No push alerts', /^Not set up on your server/],
   ['hasPushToken', 'No push alerts', /isn’t registered/],
-  ['isVoiceAvailable', /^No voice call/, /^Not set up on your server/],
+  ['isVoiceAvailable', 'No backup phone call', /^Not set up on your server/],
 ])('explains %s=false', async (field, expectedTitle, expectedReason) => {
   await renderWarnings({ [field]: false });
 
