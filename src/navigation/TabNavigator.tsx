@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { useCurrentUser } from '../context/authentication';
 import { useUnreadNoticeCount } from '../features/notices/useUnreadNoticeCount';
-import { useOpenSosCount } from '../features/sosDesk/useOpenSosCount';
+import { useWaitingCalls } from '../features/sosDesk/queries';
 import { formatBadgeCount } from '../lib/formatText';
 import type { TabParamList } from '../lib/routes';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -42,7 +42,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const { role } = useCurrentUser();
   const badgeCounts: Partial<Record<keyof TabParamList, number>> = {
-    SosDesk: useOpenSosCount(),
+    SosDesk: useWaitingCalls().length,
     Notices: useUnreadNoticeCount(),
   };
 
