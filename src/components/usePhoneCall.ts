@@ -5,7 +5,7 @@ import { showErrorToast, showToast } from './ui';
 
 /** Returns a function that opens the dialler, or copies the number on a device that has none. */
 export function usePhoneCall(): (phoneNumber: string) => void {
-  const { t } = useTranslation('sos');
+  const { t } = useTranslation();
   const { clipboard, urlOpener } = useServices();
 
   async function callPhone(phoneNumber: string): Promise<void> {

@@ -17,6 +17,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   countOfTotal: '{{count}} of {{total}}',
+  numberCopied: 'The call didn’t start. {{number}} is copied.',
   offlineEditing: 'Reconnect to make changes.',
   tooLong: 'Use {{maxLength}} characters or fewer',
   loadFailed: 'Couldn’t load this',

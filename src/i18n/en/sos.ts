@@ -32,7 +32,6 @@ export const sos = {
     noFallback: 'For now, your call won’t say where you are',
   },
   callEmergency: 'Call emergency services',
-  numberCopied: 'The call didn’t start. {{number}} is copied.',
   status: {
     sending: {
       title: 'Sending SOS',

@@ -35,7 +35,6 @@ export const sos: Translation<typeof english> = {
     noFallback: '目前求救不会包含你的位置',
   },
   callEmergency: '拨打紧急电话',
-  numberCopied: '电话未拨出，已复制号码 {{number}}。',
   status: {
     sending: {
       title: '正在发出求救',
