@@ -71,7 +71,8 @@ async def find_vehicle_state(
 ) -> VehicleState | None:
     """Use `vehicle_id` if it is in the driver's company, and otherwise the assigned vehicle.
 
-    A queued call can name a vehicle that was since deleted or reassigned. It is not refused.
+    A queued call can name a vehicle that was since deleted or reassigned. It is not refused, and
+    does not wait for a deletion that is in progress.
     """
     return await session.scalar(
         select(VehicleState)
@@ -82,6 +83,7 @@ async def find_vehicle_state(
         )
         .order_by(Vehicle.id.is_distinct_from(vehicle_id))
         .limit(1)
+        .with_for_update(of=Vehicle, read=True, key_share=True, skip_locked=True)
     )
 
 

@@ -119,6 +119,22 @@ async def test_call_that_names_a_deleted_vehicle_is_accepted(driver_client, vehi
     assert call["vehicleId"] is None
 
 
+async def test_call_does_not_wait_for_the_deletion_of_its_vehicle(driver_client, vehicle, session):
+    await session.execute(delete(Vehicle))
+
+    call = await asyncio.wait_for(send_sos_call(driver_client), timeout=15)
+
+    assert call["vehicleId"] is None
+
+
+async def test_call_does_not_wait_for_an_ingest_transaction(driver_client, vehicle, session):
+    await session.execute(update(VehicleState).values(battery_volts=13.8))
+
+    call = await asyncio.wait_for(send_sos_call(driver_client), timeout=15)
+
+    assert call["vehicleId"] == str(vehicle.id)
+
+
 async def test_future_timestamps_are_clamped_to_the_time_of_receipt(driver_client):
     future_time = (get_current_time() + timedelta(hours=8)).isoformat()
 
