@@ -108,7 +108,7 @@ test('slow and failed polls', async ({ app, backend }) => {
   const releaseRequests = await app.network.holdRequests(TRACK_PATH);
   await app.launch(await backend.signInSeededAccount('longDriver'));
   await app.getButton('Track').click();
-  await app.captureScreen('tracking/loading');
+  await app.captureScreen('tracking/connecting');
 
   await releaseRequests();
   await expect(app.getText('Live')).toBeVisible();
@@ -117,4 +117,16 @@ test('slow and failed polls', async ({ app, backend }) => {
   await app.network.failRequests(TRACK_PATH);
   await expect(app.getText('Couldn’t refresh the position')).toBeVisible();
   await app.captureScreen('tracking/error');
+});
+
+test('a vehicle that is not cached', async ({ app, backend }) => {
+  const { admin, vehicle } = await createOfficerAndVehicle(backend);
+  await backend.sendRecords(vehicle, [{ event: 'tamper' }]);
+  await app.network.holdRequests(/^\/vehicles/);
+  await app.launch(admin);
+  await app.getButton(/^Alarms/).click();
+  await app.getText('Tracker removed').click();
+  await app.getButton(/^Track\b/).click();
+  await expect(app.getText('Live tracking')).toBeVisible();
+  await app.captureScreen('tracking/loading');
 });

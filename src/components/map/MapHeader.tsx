@@ -37,12 +37,14 @@ export function MapHeader(props: MapHeaderProps): ReactNode {
           onPress={titleAction?.onPress}
           style={styles.titles}
         >
-          <Text {...textProps} role="heading" weight="semibold" style={styles.title}>
+          <Text {...textProps} role="heading" weight="semibold">
             {title}
           </Text>
-          <Text {...textProps} variant="label" color="textSecondary" style={styles.subtitle}>
-            {subtitle}
-          </Text>
+          {subtitle ? (
+            <Text {...textProps} variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
         </TitleContainer>
         {children}
       </View>
@@ -61,12 +63,19 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radii.full,
   },
-  titles: { flex: 1, flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
-  title: { flexShrink: 1 },
-  subtitle: { flex: 1, marginHorizontal: spacing.sm },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    columnGap: spacing.sm,
+    marginRight: spacing.xs,
+  },
 });

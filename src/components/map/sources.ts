@@ -26,6 +26,8 @@ function buildPinLayer(sourceId: string, isArrow: boolean): MapLayer {
       iconImage: ['get', 'image'],
       iconSize: PIN_SCALE,
       iconPadding: 0,
+      // The collision box of a rotated arrow is large enough to hide its own label.
+      iconIgnorePlacement: isArrow,
       iconAllowOverlap: true,
       ...(isArrow && { iconRotate: ['get', 'heading'], iconRotationAlignment: 'map' }),
     },

@@ -65,7 +65,7 @@ export function FleetMap({
       {shownVehicles.length > 0 && (
         <MapButtonColumn insets={insets}>
           <MapButton
-            icon="scan-outline"
+            icon="expand-outline"
             accessibilityLabel={t('fitFleet')}
             onPress={selection.fitVehicles}
           />

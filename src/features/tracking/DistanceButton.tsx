@@ -23,7 +23,7 @@ export function DistanceButton({ ownLocation }: { ownLocation: OwnLocation }): R
   return (
     <>
       <MapButton
-        icon="map-marker-distance"
+        icon="location-outline"
         accessibilityLabel={t('distance.show')}
         onPress={() => setIsSheetVisible(true)}
       />

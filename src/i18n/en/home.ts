@@ -6,7 +6,7 @@ export const home = {
   alarms: 'Alarms',
   unreadAlarms: 'Alarms, {{count}} unread',
   fitFleet: 'Fit the map to the vehicles',
-  noneInState: 'No vehicle on the map is in this state',
+  noneInState: 'Nothing to show for this filter',
   noPositions: 'Vehicles appear on the map with their first signal',
   clearFilter: 'Show all',
   details: 'Details',

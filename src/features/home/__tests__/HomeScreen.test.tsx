@@ -117,7 +117,7 @@ describe('state filter', () => {
 
     pressButton('Offline: 1');
 
-    expect(screen.getByText('No vehicle on the map is in this state')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing to show for this filter')).toBeOnTheScreen();
   });
 });
 
