@@ -26,6 +26,7 @@ async function renderRejectedUpload() {
   await pickPhoto(context.services);
   await pressButton('Save vehicle');
   await screen.findByText('The vehicle is saved, but its photo isn’t');
+  await screen.findByText('Edit vehicle');
   return context;
 }
 
