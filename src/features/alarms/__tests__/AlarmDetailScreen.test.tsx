@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPastTimestamp, NOW } from '../../../../test/clock';
+import { advanceTime, buildPastTimestamp, NOW } from '../../../../test/clock';
 import { buildAlarm } from '../../../../test/factories/alarms';
 import { buildUser } from '../../../../test/factories/users';
 import { getMapFeatures } from '../../../../test/fakes/FakeMap';
@@ -184,6 +184,7 @@ describe('conflict', () => {
     await pressButton('Acknowledge');
     await fillField(NOTE_LABEL, 'On my way');
     await pressButton('Acknowledge alarm');
+    await advanceTime(1_000);
   }
 
   it('names the colleague who handled the alarm first', async () => {
