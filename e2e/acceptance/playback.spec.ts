@@ -21,7 +21,8 @@ test('full-day playback: yesterday’s route plays in order and shows its distan
     ts: new Date(noon.getTime() + minute * 60_000).toISOString(),
     lat: DEPOT.lat + minute * LAT_DEGREES_PER_100_METERS,
   }));
-  await backend.sendRecords(vehicle, records.reverse());
+  // The terminal is online, and uploads yesterday’s records newest first.
+  await backend.sendRecords(vehicle, [{ speedKmh: 0 }, ...records.reverse()]);
   await app.launch(admin);
   await openPlayback(app, vehicle.plate);
 

@@ -6,6 +6,7 @@ import {
   openPlayback,
   pickDate,
   PLAYBACK_PATH,
+  tapScrubber,
 } from '../support/playback';
 
 const ADDRESS_PATTERN = /^[NESW] .+, /;
@@ -15,7 +16,7 @@ test('a shift', async ({ app, backend }) => {
   await openPlayback(app, 'SW-4821');
   await choosePeriod(app, 'Yesterday');
   await app.getButton('Change period: Yesterday').waitFor();
-  await app.page.getByRole('slider').click({ position: { x: 215, y: 24 } });
+  await tapScrubber(app, 215);
   await app.getText(ADDRESS_PATTERN).waitFor();
   await app.captureVariants('playback/route');
 
@@ -49,27 +50,26 @@ test('a custom range', async ({ app, backend }) => {
   await app.getButton(/^Start date/).click();
   await pickDate(app, 6);
   await app.getButton('Show route').click();
-  await app.page.getByRole('slider').click({ position: { x: 290, y: 24 } });
+  await tapScrubber(app, 290);
   await app.captureVariants('playback/week');
 });
 
 test('loading, error and empty states', async ({ app, backend }) => {
   await app.launch(await backend.signInSeededAccount('longAdmin'));
-  const releaseRequests = await app.network.holdRequests(PLAYBACK_PATH);
   await openPlayback(app, 'UTWM-20590');
-  await app.page.getByRole('progressbar').waitFor();
-  await app.captureScreen('playback/loading');
+  await app.getText('No trips in this period').waitFor();
+  await app.captureVariants('playback/empty');
 
-  await releaseRequests();
   const restoreRequests = await app.network.failRequests(PLAYBACK_PATH);
   await choosePeriod(app, 'Yesterday');
   await app.getButton('Try again').waitFor();
   await app.captureScreen('playback/error');
 
   await restoreRequests();
+  await app.network.holdRequests(PLAYBACK_PATH);
   await app.getButton('Try again').click();
-  await app.getText('No trips in this period').waitFor();
-  await app.captureVariants('playback/empty');
+  await app.page.getByRole('progressbar').waitFor();
+  await app.captureScreen('playback/loading');
 });
 
 test('a parked day and a gap', async ({ app, backend }) => {
@@ -89,6 +89,7 @@ test('a parked day and a gap', async ({ app, backend }) => {
     buildRecord(-1404, 0.0059, 0.0181),
     buildRecord(-300),
     buildRecord(360),
+    { ts: new Date().toISOString() },
   ]);
   await app.launch(admin);
   await openPlayback(app, vehicle.plate);
@@ -99,7 +100,7 @@ test('a parked day and a gap', async ({ app, backend }) => {
 
   await choosePeriod(app, 'Pick a date');
   await pickDate(app, 2);
-  await app.page.getByRole('slider').click({ position: { x: 188, y: 24 } });
+  await tapScrubber(app, 188);
   await expect(app.getText('No signal')).toBeVisible();
   await app.captureScreen('playback/gap');
 });

@@ -35,7 +35,8 @@ def build_shift_speeds(
     stop_fractions = STOP_PROGRESS_VALUES[progress > STOP_PROGRESS_VALUES] / progress
     stop_indices = (stop_fractions * record_count).astype(int)
     stop_lengths = random.integers(6, 20, len(stop_indices)) * RECORDS_PER_MINUTE
-    return np.insert(speeds_kmh, np.repeat(stop_indices, stop_lengths), 0)
+    # Index 0 adds the record at the depot.
+    return np.insert(speeds_kmh, [0, *np.repeat(stop_indices, stop_lengths)], 0)
 
 
 def build_shift_records(

@@ -35,7 +35,7 @@ export function NoRouteMessage({ playback, onChoosePeriod }: NoRouteMessageProps
       message={describePeriod()}
       style={styles.message}
     >
-      <Button icon="calendar-outline" label={t('empty.action')} onPress={onChoosePeriod} />
+      <Button label={t('empty.action')} onPress={onChoosePeriod} />
     </EmptyState>
   );
 }

@@ -18,11 +18,11 @@ export function RouteTotals({
     <StatisticsRow
       statistics={[
         { label: t('totals.distance'), value: formatDistance(playback.distanceKm) },
-        { label: t('totals.driving'), value: formatDuration(playback.drivingSeconds), flex: 1.2 },
+        { label: t('totals.driving'), value: formatDuration(playback.drivingSeconds), flex: 1.3 },
         {
           label: t('totals.stops'),
           value: String(playback.stops.length),
-          flex: 0.8,
+          flex: 0.65,
           onPress: onOpenStops,
         },
       ]}

@@ -8,7 +8,7 @@ import { createStyles, radii, sizes } from '../../theme';
 
 const THUMB_SIZE = 24;
 const TRACK_HEIGHT = 6;
-const MARK_WIDTH = 6;
+const MARK_WIDTH = 8;
 const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -124,7 +124,12 @@ const useStyles = createStyles(({ colors }) => ({
     marginLeft: -MARK_WIDTH / 2,
     backgroundColor: colors.text,
   },
-  alarmMark: { top: -2 * TRACK_HEIGHT, borderRadius: radii.full, backgroundColor: colors.error },
+  alarmMark: {
+    top: -2 * TRACK_HEIGHT,
+    height: MARK_WIDTH,
+    borderRadius: radii.full,
+    backgroundColor: colors.error,
+  },
   thumbCarrier: { position: 'absolute', height: TRACK_HEIGHT },
   thumb: {
     position: 'absolute',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { SymbolLayerStyle } from '@rnmapbox/maps';
 import { useMemo } from 'react';
 
 import { toCoordinate } from '../../components/map/coordinates';
@@ -8,6 +9,14 @@ import { useTheme } from '../../theme';
 import { buildRouteChunks, buildRouteSources } from './routeSources';
 import type { Timeline } from './timeline';
 import type { Playback } from './types';
+
+// A route can have dozens of alarms, and many stops in one spot. Symbols that collide are hidden.
+const ALARM_STYLE: SymbolLayerStyle = { iconSize: 0.6, iconAllowOverlap: false };
+// The latest stop's disc is on top, so its number is placed first.
+const STOP_NUMBER_STYLE: SymbolLayerStyle = {
+  textAllowOverlap: false,
+  symbolSortKey: ['-', 0, ['get', 'number']],
+};
 
 interface MapSourceOptions {
   playback: Playback | undefined;
@@ -34,18 +43,27 @@ export function useMapSources(options: MapSourceOptions): MapSource[] {
       coordinate: toCoordinate(alarm),
       image: 'alarm',
     }));
+    const alarmSource = buildPinSource('alarms', alarmPins, (alarmId) =>
+      navigation.navigate('AlarmDetail', { alarmId }),
+    );
+    const stopSources = buildNumberedSources('stops', stops.map(toCoordinate), colors, (index) =>
+      onSelectTime(Date.parse(stops[index]!.arrivedAt)),
+    );
     return [
-      ...buildNumberedSources('stops', stops.map(toCoordinate), colors, (index) =>
-        onSelectTime(Date.parse(stops[index]!.arrivedAt)),
-      ),
+      overrideSymbolStyle(alarmSource, ALARM_STYLE),
+      ...stopSources.map((source) => overrideSymbolStyle(source, STOP_NUMBER_STYLE)),
       buildPinSource('endpoints', buildEndpointPins(playback, timeline)),
-      buildPinSource('alarms', alarmPins, (alarmId) =>
-        navigation.navigate('AlarmDetail', { alarmId }),
-      ),
     ];
   }, [playback, timeline, colors, navigation, onSelectTime]);
 
   return [...routeSources, ...pinSources];
+}
+
+function overrideSymbolStyle(source: MapSource, style: SymbolLayerStyle): MapSource {
+  const layers = source.layers.map((layer) =>
+    layer.type === 'symbol' ? { ...layer, style: { ...layer.style, ...style } } : layer,
+  );
+  return { ...source, layers };
 }
 
 function buildEndpointPins(playback: Playback | undefined, timeline: Timeline | undefined): Pin[] {
