@@ -81,7 +81,7 @@ export function PlaybackMap(props: PlaybackMapProps): ReactNode {
             />
           ) : (
             <MapButton
-              icon="scan-outline"
+              icon="expand-outline"
               accessibilityLabel={t('showWholeRoute')}
               onPress={() => onCameraModeChange('route')}
             />
