@@ -102,11 +102,11 @@ async def app(settings, senders, session_factory):
 
 @pytest.fixture
 def create_client(app):
-    def create(token=None):
+    def create_token_client(token=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
         return AsyncClient(transport=ASGITransport(app), base_url="http://test", headers=headers)
 
-    return create
+    return create_token_client
 
 
 @pytest.fixture
@@ -161,6 +161,12 @@ async def admin(factory, company):
 
 
 @pytest.fixture
+async def other_admin(factory):
+    """An administrator of another company."""
+    return await factory.create_user(Role.ADMIN, await factory.create_company())
+
+
+@pytest.fixture
 async def driver(factory, company):
     return await factory.create_user(Role.DRIVER, company, name="Luis Ortega", phone="+13125550142")
 
@@ -184,6 +190,11 @@ async def vehicle(factory, company, driver):
 @pytest.fixture
 async def admin_client(sign_in, admin):
     return await sign_in(admin)
+
+
+@pytest.fixture
+async def other_admin_client(sign_in, other_admin):
+    return await sign_in(other_admin)
 
 
 @pytest.fixture

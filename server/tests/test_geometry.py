@@ -19,7 +19,7 @@ def build_point(seconds, north_meters):
     return TrackPoint(seconds, offset_latitude(north_meters), 0)
 
 
-def test_one_degree_of_latitude_is_111_kilometres():
+def test_one_degree_of_latitude_is_111_kilometers():
     assert compute_distance_meters(41, -87, 42, -87) == pytest.approx(111_195, abs=1)
 
 

@@ -2,15 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 @pytest.fixture
 def get_status(admin_client, vehicle):
-    async def get():
+    async def get_vehicle_status():
         return (await admin_client.get(f"/vehicles/{vehicle.id}")).json()
 
-    return get
+    return get_vehicle_status
 
 
 async def test_vehicle_that_never_reported_is_offline_without_an_address(get_status):

@@ -94,7 +94,7 @@ async def seed_alarm_history(session: AsyncSession, rows: SeededRows) -> None:
             session, rows, sample, TIME_INTO_SHIFT + timedelta(minutes=4 * index)
         )
 
-    # The seed's single run of the alarm job stands for the runs at which these were due.
+    # The seed's single run of the alarm job substitutes for the runs at which these were due.
     for alarm_type, timeout in TIMEOUTS_BY_ALARM_TYPE.items():
         await session.execute(
             update(Alarm)

@@ -34,11 +34,11 @@ def check_low_voltage(vehicle: MonitoredVehicle, ts: datetime, volts: float) -> 
 
 
 def check_offline(vehicle: MonitoredVehicle, now: datetime) -> None:
-    silent_since = vehicle.last_seen_at or vehicle.terminal_assigned_at
-    if silent_since is None:
+    inactive_since = vehicle.last_seen_at or vehicle.terminal_assigned_at
+    if inactive_since is None:
         return
     vehicle.is_offline_raised, transition = evaluate_offline(
-        vehicle.is_offline_raised, silent_since, now
+        vehicle.is_offline_raised, inactive_since, now
     )
     vehicle.add_transition(transition, now)
 

@@ -25,8 +25,8 @@ async def raise_timeout_alarms(context: JobContext) -> None:
     now = get_current_time()
     if now - context.started_at < STARTUP_DELAY:
         return
-    silent_since = func.coalesce(VehicleState.last_seen_at, Vehicle.terminal_assigned_at)
-    is_offline_due = ~VehicleState.is_offline_raised & (silent_since <= now - OFFLINE_TIMEOUT)
+    inactive_since = func.coalesce(VehicleState.last_seen_at, Vehicle.terminal_assigned_at)
+    is_offline_due = ~VehicleState.is_offline_raised & (inactive_since <= now - OFFLINE_TIMEOUT)
     is_overtime_due = ~VehicleState.is_overtime_raised & (
         VehicleState.trip_departed_at <= now - MAX_TRIP_DURATION
     )

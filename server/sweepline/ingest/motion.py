@@ -25,7 +25,7 @@ class Motion(NamedTuple):
 
 
 def measure_segment(start: TrackPoint, end: TrackPoint) -> tuple[float, float]:
-    """Return the distance in metres and the duration in seconds."""
+    """Return the distance in meters and the duration in seconds."""
     distance_meters = compute_distance_meters(start.lat, start.lng, end.lat, end.lng)
     return distance_meters, end.epoch_seconds - start.epoch_seconds
 

@@ -63,7 +63,7 @@ class Alarm(Base):
     state: Mapped[AlarmState] = mapped_column(default=AlarmState.OPEN)
     started_at: Mapped[datetime]
     # For conditions that must last before they raise the alarm: the departure, the last record,
-    # or the first position that was too fast or outside the geofence.
+    # or the first position over the speed limit or outside the geofence.
     condition_since: Mapped[datetime | None]
     lat: Mapped[float]
     lng: Mapped[float]

@@ -45,7 +45,7 @@ class Delivery(Base):
     address: Mapped[str] = mapped_column(server_default="")
     # The title of a push or the subject of a mail.
     title: Mapped[str] = mapped_column(server_default="")
-    # NULL stands for the text of the notice, which is too long to copy for each recipient.
+    # NULL represents the text of the notice, which is too long to copy for each recipient.
     body: Mapped[str | None]
     data: Mapped[dict[str, str]] = mapped_column(JSON, server_default="{}")
 

@@ -21,7 +21,7 @@ class Notice(Base):
     client_ref: Mapped[UUID]
     title: Mapped[str]
     body: Mapped[str]
-    # The audience. NULL stands for all companies.
+    # The audience. NULL represents all companies.
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     sender_company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))

@@ -30,7 +30,7 @@ class VehicleState(Base):
     heading: Mapped[int | None]
 
     trip_departed_at: Mapped[datetime | None]
-    # Whether the current trip and the current silence have already raised their alarm.
+    # Whether the current trip and the current offline period have already raised their alarm.
     is_overtime_raised: Mapped[bool] = mapped_column(server_default=false())
     is_offline_raised: Mapped[bool] = mapped_column(server_default=false())
     # A serialised `alarms.state.RuleState`: the values that no query filters on.

@@ -1,4 +1,4 @@
-"""Who receives a notice on each channel. A `company_id` of None stands for all companies."""
+"""Who receives a notice on each channel. A `company_id` of None represents all companies."""
 
 from uuid import UUID
 

@@ -1,4 +1,4 @@
-"""Finds where a vehicle stayed in one spot, despite GPS drift."""
+"""Finds where a vehicle was stationary, despite GPS drift."""
 
 from typing import NamedTuple
 
@@ -23,7 +23,7 @@ class IndexRange(NamedTuple):
 
 
 def find_stationary_ranges(track: Track) -> list[IndexRange]:
-    """Return the inclusive ranges in which the vehicle stood still, in time order.
+    """Return the inclusive ranges in which the vehicle was stationary, in time order.
 
     Each lasts at least `MIN_STOP_SECONDS`, unless it is the whole of a shorter track.
     """

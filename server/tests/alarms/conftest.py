@@ -2,7 +2,8 @@ import pytest
 
 from sweepline.alarms.jobs import raise_timeout_alarms
 from sweepline.delivery.dispatcher import dispatch_deliveries
-from tests.support.gateway import build_record, list_alarms, post_records
+from tests.support.alarms import list_alarms
+from tests.support.gateway import build_record, post_records
 
 
 @pytest.fixture
@@ -14,11 +15,11 @@ def run_alarm_job(job_context):
 def dispatch_pushes(job_context, senders):
     """`await dispatch_pushes()` sends the pending pushes and returns all pushes sent so far."""
 
-    async def dispatch():
+    async def dispatch_pending_pushes():
         await dispatch_deliveries(job_context)
         return senders.push.sent
 
-    return dispatch
+    return dispatch_pending_pushes
 
 
 @pytest.fixture

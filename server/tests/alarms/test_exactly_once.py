@@ -10,11 +10,11 @@ from sqlalchemy import select
 
 from sweepline.app import create_app
 from sweepline.models import Alarm, Delivery, Position, Trip, VehicleState
+from tests.support.alarms import list_alarm_states
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
     build_speeding_records,
-    list_alarm_states,
     post_records,
 )
 

@@ -4,7 +4,8 @@ from datetime import timedelta
 import pytest
 
 from sweepline.models.user import Role
-from tests.support.gateway import build_heartbeat, format_timestamp, list_alarms, post_records
+from tests.support.alarms import list_alarms
+from tests.support.gateway import build_heartbeat, format_timestamp, post_records
 
 
 @pytest.fixture
@@ -15,11 +16,6 @@ def alarm_url(tamper_alarm):
 @pytest.fixture
 async def colleague_client(factory, company, sign_in):
     return await sign_in(await factory.create_user(Role.ADMIN, company, name="Kim Novak"))
-
-
-@pytest.fixture
-async def other_company_admin(factory):
-    return await factory.create_user(Role.ADMIN, await factory.create_company())
 
 
 @pytest.mark.parametrize(
@@ -113,12 +109,12 @@ async def test_notes_are_hidden_from_the_driver(admin_client, driver_client, ala
 
 
 async def test_notes_are_hidden_from_an_administrator_who_is_only_a_share_member(
-    admin_client, sign_in, factory, vehicle, other_company_admin, alarm_url
+    admin_client, other_admin_client, factory, vehicle, other_admin, alarm_url
 ):
-    await factory.create_share_member(vehicle, other_company_admin)
+    await factory.create_share_member(vehicle, other_admin)
     await admin_client.post(f"{alarm_url}/close", json={"note": "Confidential"})
 
-    response = await (await sign_in(other_company_admin)).get(alarm_url)
+    response = await other_admin_client.get(alarm_url)
 
     assert response.json()["canHandle"] is False
     assert "Confidential" not in response.text
@@ -130,18 +126,18 @@ async def test_driver_cannot_handle_an_alarm(driver_client, alarm_url):
     assert response.status_code == 403
 
 
-async def test_alarm_of_another_company_is_not_found(sign_in, other_company_admin, alarm_url):
-    response = await (await sign_in(other_company_admin)).post(f"{alarm_url}/close")
+async def test_alarm_of_another_company_is_not_found(other_admin_client, alarm_url):
+    response = await other_admin_client.post(f"{alarm_url}/close")
 
     assert response.status_code == 404
 
 
 async def test_administrator_who_is_only_a_share_member_cannot_handle_an_alarm(
-    sign_in, factory, vehicle, other_company_admin, alarm_url
+    other_admin_client, factory, vehicle, other_admin, alarm_url
 ):
-    await factory.create_share_member(vehicle, other_company_admin)
+    await factory.create_share_member(vehicle, other_admin)
 
-    response = await (await sign_in(other_company_admin)).post(f"{alarm_url}/close")
+    response = await other_admin_client.post(f"{alarm_url}/close")
 
     assert response.status_code == 403
 

@@ -2,15 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.alarms import handle_newest_alarm, list_alarms
 from tests.support.factories import DEPOT_POLYGON
-from tests.support.gateway import (
-    build_heartbeat,
-    build_record,
-    format_timestamp,
-    handle_newest_alarm,
-    list_alarms,
-    post_records,
-)
+from tests.support.gateway import build_heartbeat, build_record, format_timestamp, post_records
 
 
 @pytest.fixture

@@ -7,12 +7,11 @@ from sweepline.alarms.push_texts import format_alarm_text
 from sweepline.models import Alarm
 from sweepline.models.alarm import AlarmType
 from sweepline.models.user import Language, Role
+from tests.support.alarms import handle_newest_alarm, list_alarms
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
     build_speeding_records,
-    handle_newest_alarm,
-    list_alarms,
     post_records,
 )
 
@@ -22,9 +21,8 @@ def count_by_user(pushes):
 
 
 async def test_administrators_driver_and_share_members_are_pushed_once_each(
-    gateway_client, dispatch_pushes, factory, vehicle, admin, driver, family, officer
+    gateway_client, dispatch_pushes, factory, vehicle, admin, driver, family, officer, other_admin
 ):
-    await factory.create_user(Role.ADMIN, await factory.create_company())
     await factory.create_share_member(vehicle, family)
     await factory.create_share_member(vehicle, admin)
 

@@ -2,15 +2,15 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text, update
+from sqlalchemy import update
 
 from sweepline.models import Vehicle
+from tests.support.alarms import list_alarm_states, list_alarms
+from tests.support.database import wait_until_blocking
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
     build_speeding_records,
-    list_alarm_states,
-    list_alarms,
     offset_latitude,
     post_records,
 )
@@ -18,31 +18,21 @@ from tests.support.gateway import (
 ENLARGED_POLYGON = [[-87.65, 41.87], [-87.63, 41.87], [-87.63, 41.95], [-87.65, 41.95]]
 
 
-async def wait_until_blocking(session):
-    """Return when another transaction waits for a lock that `session` holds."""
-    statement = text(
-        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    async with asyncio.timeout(15):
-        while not await session.scalar(statement):
-            pass
-
-
 @pytest.fixture
 def edit_vehicle(admin_client, vehicle):
-    async def edit(**fields):
+    async def patch_vehicle(**fields):
         (await admin_client.patch(f"/vehicles/{vehicle.id}", json=fields)).raise_for_status()
 
-    return edit
+    return patch_vehicle
 
 
 @pytest.fixture
 def enlarge_geofence(admin_client, geofence):
-    async def enlarge():
+    async def patch_geofence():
         body = {"polygon": ENLARGED_POLYGON}
         (await admin_client.patch(f"/geofences/{geofence.id}", json=body)).raise_for_status()
 
-    return enlarge
+    return patch_geofence
 
 
 @pytest.fixture

@@ -2,15 +2,13 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.alarms import handle_newest_alarm, list_alarm_states, list_alarms
 from tests.support.factories import DEPOT_LAT, DEPOT_LNG
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
     build_speeding_records,
     format_timestamp,
-    handle_newest_alarm,
-    list_alarm_states,
-    list_alarms,
     offset_latitude,
     post_records,
 )

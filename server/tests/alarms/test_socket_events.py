@@ -1,9 +1,10 @@
 import pytest
 
-from tests.support.gateway import build_record, handle_newest_alarm, post_records
+from tests.support.alarms import handle_newest_alarm
+from tests.support.gateway import build_record, post_records
 
 
-async def test_new_alarm_tells_viewers_to_refetch_alarms(
+async def test_new_alarm_publishes_an_alarms_change_to_viewers(
     gateway_client, connect_user, vehicle, driver
 ):
     live_socket = await connect_user(driver)
@@ -14,7 +15,7 @@ async def test_new_alarm_tells_viewers_to_refetch_alarms(
 
 
 @pytest.mark.usefixtures("tamper_alarm")
-async def test_handling_tells_viewers_to_refetch_alarms(admin_client, connect_user, driver):
+async def test_handling_publishes_an_alarms_change_to_viewers(admin_client, connect_user, driver):
     live_socket = await connect_user(driver)
 
     await handle_newest_alarm(admin_client, "acknowledge")

@@ -5,14 +5,12 @@ import pytest
 
 from sweepline.alarms.jobs import raise_timeout_alarms
 from sweepline.clock import get_current_time
+from tests.support.alarms import handle_newest_alarm, list_alarm_states, list_alarms
 from tests.support.factories import DEPOT_LAT
 from tests.support.gateway import (
     build_heartbeat,
     build_record,
     format_timestamp,
-    handle_newest_alarm,
-    list_alarm_states,
-    list_alarms,
     offset_latitude,
     post_records,
 )
@@ -103,7 +101,7 @@ async def test_backlog_older_than_10_minutes_keeps_the_offline_alarm_open(
 
 
 @pytest.mark.usefixtures("offline_vehicle")
-async def test_closed_offline_alarm_is_not_raised_again_in_the_same_silence(
+async def test_closed_offline_alarm_is_not_raised_again_in_the_same_offline_period(
     admin_client, run_alarm_job
 ):
     await handle_newest_alarm(admin_client, "close")
@@ -113,7 +111,7 @@ async def test_closed_offline_alarm_is_not_raised_again_in_the_same_silence(
     assert await list_alarm_states(admin_client) == [("offline", "closed")]
 
 
-async def test_closed_offline_alarm_is_raised_again_in_the_next_silence(
+async def test_closed_offline_alarm_is_raised_again_in_the_next_offline_period(
     gateway_client, admin_client, offline_vehicle, run_alarm_job, clock
 ):
     await handle_newest_alarm(admin_client, "close")

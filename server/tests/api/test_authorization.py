@@ -1,6 +1,5 @@
 import pytest
 
-from sweepline.models.user import Role
 from tests.support.api_description import OPERATIONS
 
 # Every resource belongs to the company of `admin` and `driver`. `member` has joined the driver's
@@ -74,7 +73,6 @@ CASES = [
 
 @pytest.fixture
 async def clients(
-    factory,
     sign_in,
     member,
     admin_client,
@@ -83,15 +81,15 @@ async def clients(
     family_client,
     gateway_client,
     anonymous_client,
+    other_admin_client,
 ):
-    other_admin = await factory.create_user(Role.ADMIN, await factory.create_company())
     return {
         "admin": admin_client,
         "driver": driver_client,
         "officer": officer_client,
         "member": await sign_in(member),
         "family": family_client,
-        "other_admin": await sign_in(other_admin),
+        "other_admin": other_admin_client,
         "gateway": gateway_client,
         "anonymous": anonymous_client,
     }

@@ -7,8 +7,8 @@ from sweepline.delivery.service import Push, enqueue_pushes
 from sweepline.models import AuthToken
 from sweepline.models.auth_token import PushPlatform
 from sweepline.models.delivery import DeliveryChannel
+from tests.support.database import delete_user
 from tests.support.senders import count_deliveries
-from tests.support.users import delete_user
 
 
 def build_push(user_id):

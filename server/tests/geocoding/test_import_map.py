@@ -51,10 +51,10 @@ def import_text(app, session_factory, tmp_path):
 
 @pytest.fixture
 def fetch_address(admin_client):
-    async def fetch():
+    async def fetch_road_address():
         return (await admin_client.get("/address", params=POINT_ON_ROAD)).json()["address"]
 
-    return fetch
+    return fetch_road_address
 
 
 async def test_osm_import_keeps_only_roads_and_districts(import_text, fetch_address):

@@ -7,16 +7,17 @@ from sweepline.ingest import writer
 from sweepline.ingest.schemas import GatewayRecord
 from sweepline.ingest.service import Outcome
 from sweepline.models import Position, Vehicle
-from tests.support.gateway import build_record, load_rows
+from tests.support.database import load_rows
+from tests.support.gateway import build_record
 
 
 @pytest.fixture
 def write_records(app):
-    def write(*records):
+    def start_write_task(*records):
         validated_records = [GatewayRecord.model_validate(record) for record in records]
         return asyncio.create_task(app.state.record_writer.write_records(validated_records))
 
-    return write
+    return start_write_task
 
 
 def fail_next_commit(app):
@@ -74,7 +75,7 @@ async def test_cancelled_request_does_not_affect_the_rest_of_its_group(write_rec
     assert await other_request == [Outcome.ACCEPTED]
 
 
-async def test_transaction_that_waits_too_long_for_a_lock_is_reported_as_unavailable(
+async def test_transaction_that_times_out_on_a_lock_is_reported_as_unavailable(
     gateway_client, session, vehicle, monkeypatch
 ):
     monkeypatch.setattr(writer, "TRANSACTION_TIMEOUT_SECONDS", 0.2)

@@ -17,7 +17,7 @@ def estimate_track(north_offsets, interval_seconds=10):
     return motions[1:]
 
 
-def test_drift_within_50_metres_has_speed_zero():
+def test_drift_within_50_meters_has_speed_zero():
     motions = estimate_track([0, 20, -25, 15, -20, 22, -24, 10, -18, 23, -20])
 
     assert {motion.speed_kmh for motion in motions} == {0}

@@ -5,7 +5,8 @@ import pytest
 from sweepline.clock import get_current_time
 from sweepline.ingest.jobs import delete_expired_positions
 from sweepline.models import Position
-from tests.support.gateway import build_record, load_rows, post_records
+from tests.support.database import load_rows
+from tests.support.gateway import build_record, post_records
 
 RETENTION = timedelta(days=30)
 

@@ -5,7 +5,8 @@ from structlog.testing import capture_logs
 
 from sweepline.clock import get_current_time
 from sweepline.models import Position
-from tests.support.gateway import build_record, load_rows, post_records
+from tests.support.database import load_rows
+from tests.support.gateway import build_record, post_records
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -6,7 +6,7 @@ from sweepline.live import hub
 from sweepline.live.schemas import CloseCode
 from sweepline.live.service import load_status_updates
 from tests.support.factories import DEPOT_LAT, DEPOT_LNG, PASSWORD
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 @pytest.fixture

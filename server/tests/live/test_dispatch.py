@@ -12,8 +12,7 @@ from sweepline.events import (
     publish_events,
     publish_vehicle_changes,
 )
-from sweepline.models.user import Role
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 def build_notification(audience=Audience.EVERYONE, audience_ids=(), title="Title", body="Body"):
@@ -104,10 +103,18 @@ async def test_longest_notification_fits_the_payload_limit(connect_user, admin, 
     ],
 )
 async def test_change_event_reaches_only_its_audience(
-    connect_user, factory, admin, driver, family, vehicle, session, audience, expected_recipients
+    connect_user,
+    factory,
+    admin,
+    driver,
+    family,
+    vehicle,
+    session,
+    audience,
+    expected_recipients,
+    other_admin,
 ):
     await factory.create_share_member(vehicle, family)
-    other_admin = await factory.create_user(Role.ADMIN, await factory.create_company())
     users = {"admin": admin, "driver": driver, "member": family, "other_admin": other_admin}
     sockets = {name: await connect_user(user) for name, user in users.items()}
     audience_ids = [driver.id, vehicle.id, vehicle.company_id]

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sweepline.events import publish_vehicle_changes
 from sweepline.live import hub, router
 from sweepline.live.schemas import CloseCode
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 from tests.support.sockets import RECEIVE_TIMEOUT_SECONDS
 
 TERMINATE_LISTENER = text(
@@ -22,7 +22,7 @@ async def connect_stalled_client(app, socket_url, factory):
     """Serve a client whose send buffer is full, and return the task that serves it."""
     tasks = []
 
-    async def connect(user):
+    async def connect_client(user):
         authentication = {"type": "authenticate", "token": await factory.create_token(user)}
         frames = asyncio.Queue()
         frames.put_nowait({"type": "websocket.connect"})
@@ -39,7 +39,7 @@ async def connect_stalled_client(app, socket_url, factory):
         await asyncio.wait_for(is_stalled.wait(), RECEIVE_TIMEOUT_SECONDS)
         return tasks[-1]
 
-    yield connect
+    yield connect_client
     for task in tasks:
         task.cancel()
 

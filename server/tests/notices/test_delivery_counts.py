@@ -9,9 +9,9 @@ from sweepline.delivery.queue import LEASE_DURATION, finish_deliveries
 from sweepline.delivery.senders import Senders
 from sweepline.models import Delivery
 from sweepline.models.user import Role
+from tests.support.database import delete_user
 from tests.support.notices import send_notice
 from tests.support.senders import BlockingSender, exhaust_retries, run_dispatcher
-from tests.support.users import delete_user
 
 DRIVER_COUNT = 80
 
@@ -143,14 +143,13 @@ async def test_driver_gets_no_counts(admin_client, driver_client):
     assert await get_counts(driver_client, notice) is None
 
 
-async def test_administrator_of_another_company_gets_no_counts(admin_client, factory, sign_in):
-    client = await sign_in(await factory.create_user(Role.ADMIN, await factory.create_company()))
+async def test_administrator_of_another_company_gets_no_counts(admin_client, other_admin_client):
     notice = await send_notice(admin_client, audience="all")
 
-    assert await get_counts(client, notice) is None
+    assert await get_counts(other_admin_client, notice) is None
 
 
-async def test_administrators_socket_is_told_of_new_counts(
+async def test_administrators_socket_is_notified_of_new_counts(
     admin, admin_client, driver, job_context, connect_user
 ):
     socket = await connect_user(admin)

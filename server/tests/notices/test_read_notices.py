@@ -32,11 +32,10 @@ async def test_user_without_a_company_lists_only_notices_to_all(admin_client, fa
     assert await list_titles(family_client) == ["All"]
 
 
-async def test_notice_of_another_company_is_not_found(admin_client, factory, sign_in):
-    client = await sign_in(await factory.create_user(Role.ADMIN, await factory.create_company()))
+async def test_notice_of_another_company_is_not_found(admin_client, other_admin_client):
     notice = await send_notice(admin_client)
 
-    response = await client.get(f"/notices/{notice['id']}")
+    response = await other_admin_client.get(f"/notices/{notice['id']}")
 
     assert response.status_code == 404
 

@@ -78,7 +78,7 @@ async def test_notification_truncates_the_longest_body(admin_client, driver, con
 
 
 @pytest.mark.parametrize("audience", ["company", "all"])
-async def test_recipients_socket_is_told_of_the_notice(
+async def test_recipients_socket_is_notified_of_the_notice(
     audience, admin_client, driver, connect_user
 ):
     socket = await connect_user(driver)

@@ -14,7 +14,7 @@ DEGREES_PER_KILOMETER = 0.0089932
 
 @pytest.fixture
 def store_positions(factory, vehicle):
-    async def store(kilometers_by_ts, **overrides):
+    async def insert_positions(kilometers_by_ts, **overrides):
         await factory.insert_rows(
             *(
                 Position(
@@ -28,7 +28,7 @@ def store_positions(factory, vehicle):
             )
         )
 
-    return store
+    return insert_positions
 
 
 async def request_playback(client, vehicle, start=START, end=START + DAY):

@@ -17,14 +17,14 @@ class TrackBuilder:
         self.location = np.zeros(2)
         self.rows = [(0.0, 0.0, 0.0)]
 
-    def drive(self, *, seconds, speed_kmh=36, heading=0):
+    def add_drive(self, *, seconds, speed_kmh=36, heading=0):
         direction = np.array([np.sin(np.radians(heading)), np.cos(np.radians(heading))])
         for _ in range(seconds // self.interval_seconds):
             self.location += direction * speed_kmh / 3.6 * self.interval_seconds
             self.append_position(self.location, self.interval_seconds)
         return self
 
-    def park(self, *, seconds, noise_meters=0):
+    def add_stop(self, *, seconds, noise_meters=0):
         for _ in range(seconds // self.interval_seconds):
             noise = self.random.normal(0, noise_meters, 2)
             self.append_position(self.location + noise, self.interval_seconds)
@@ -42,7 +42,7 @@ class TrackBuilder:
     def append_position(self, location, elapsed_seconds):
         self.rows.append((self.rows[-1][0] + elapsed_seconds, *location))
 
-    def build(self):
+    def build_track(self):
         times, easts, norths = np.array(self.rows).T
         lats = ORIGIN_LAT + norths / METERS_PER_DEGREE
         lngs = ORIGIN_LNG + easts / METERS_PER_DEGREE / np.cos(np.radians(ORIGIN_LAT))

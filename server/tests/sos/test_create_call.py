@@ -162,10 +162,9 @@ async def test_company_without_administrators_reports_zero_alerted(driver_client
 
 
 async def test_push_goes_to_every_administrator_of_the_company_only(
-    driver_client, admin, factory, company, job_context, senders
+    driver_client, admin, factory, company, job_context, senders, other_admin
 ):
     colleague = await factory.create_user(Role.ADMIN, company)
-    await factory.create_user(Role.ADMIN, await factory.create_company())
 
     await send_sos_call(driver_client)
     await dispatch_deliveries(job_context)
@@ -194,7 +193,7 @@ async def test_push_uses_the_administrators_language(
     assert (push.title, push.body) == ("Luis Ortega 发出 SOS 求救", "SW-4821 · 位置未知")
 
 
-async def test_administrators_socket_is_told_of_a_new_call(driver_client, admin, connect_user):
+async def test_administrators_socket_is_notified_of_a_new_call(driver_client, admin, connect_user):
     socket = await connect_user(admin)
 
     await send_sos_call(driver_client)

@@ -6,18 +6,13 @@ from sweepline.delivery.senders import Senders
 from sweepline.models import AuthToken
 from sweepline.models.auth_token import PushPlatform
 from sweepline.models.user import Role
+from tests.support.database import delete_user
 from tests.support.sos_calls import send_sos_call
-from tests.support.users import delete_user
 
 
 @pytest.fixture
 async def call_url(driver_client, admin):
     return f"/sos-calls/{(await send_sos_call(driver_client))['id']}"
-
-
-@pytest.fixture
-async def other_company_client(factory, sign_in):
-    return await sign_in(await factory.create_user(Role.ADMIN, await factory.create_company()))
 
 
 async def list_calls(client, **params):
@@ -50,8 +45,8 @@ async def test_action_on_a_handled_call_is_a_conflict(
     assert (response.status_code, response.json()["code"]) == (409, "sos_already_handled")
 
 
-async def test_administrator_of_another_company_cannot_acknowledge(call_url, other_company_client):
-    response = await other_company_client.post(f"{call_url}/acknowledge")
+async def test_administrator_of_another_company_cannot_acknowledge(call_url, other_admin_client):
+    response = await other_admin_client.post(f"{call_url}/acknowledge")
 
     assert response.status_code == 404
 
@@ -62,7 +57,7 @@ async def test_driver_cannot_resolve_their_call(call_url, driver_client):
     assert response.status_code == 403
 
 
-async def test_drivers_socket_is_told_of_the_acknowledgement(
+async def test_drivers_socket_is_notified_of_the_acknowledgement(
     driver, call_url, admin_client, connect_user
 ):
     socket = await connect_user(driver)
@@ -72,8 +67,8 @@ async def test_drivers_socket_is_told_of_the_acknowledgement(
     assert (await socket.receive_message("changed"))["topic"] == "sosCalls"
 
 
-async def test_administrator_of_another_company_lists_no_calls(call_url, other_company_client):
-    assert await list_calls(other_company_client) == []
+async def test_administrator_of_another_company_lists_no_calls(call_url, other_admin_client):
+    assert await list_calls(other_admin_client) == []
 
 
 async def test_driver_lists_only_their_own_calls(call_url, factory, company, sign_in):

@@ -30,7 +30,7 @@ async def run_new_worker(job_context):
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_numbers"), [(59, []), (60, [ADMIN_PHONE])])
-async def test_voice_call_is_placed_after_60_seconds(
+async def test_voice_call_is_sent_after_60_seconds(
     elapsed_seconds, expected_numbers, driver_client, clock, run_jobs, senders
 ):
     await send_sos_call(driver_client)
@@ -73,7 +73,7 @@ async def test_escalation_happens_once_across_two_workers_and_a_restart(
     assert len(senders.voice.attempts) == 1
 
 
-async def test_voice_call_enqueued_before_a_restart_is_placed_after_it(
+async def test_voice_call_enqueued_before_a_restart_is_sent_after_it(
     driver_client, clock, job_context, senders
 ):
     await send_sos_call(driver_client)

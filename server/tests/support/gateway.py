@@ -1,8 +1,6 @@
 from datetime import timedelta
 from math import degrees
 
-from sqlalchemy import select
-
 from sweepline.clock import get_current_time
 from sweepline.geometry import EARTH_RADIUS_METERS
 from tests.support.factories import DEPOT_LAT, DEPOT_LNG
@@ -38,23 +36,7 @@ async def post_records(gateway_client, *records):
     return response.raise_for_status().json()
 
 
-async def list_alarms(client, **parameters):
-    response = await client.get("/alarms", params=parameters)
-    return response.raise_for_status().json()["items"]
-
-
-async def list_alarm_states(client, **parameters):
-    """Return `(type, state)` of each alarm, newest first."""
-    return [(alarm["type"], alarm["state"]) for alarm in await list_alarms(client, **parameters)]
-
-
-async def handle_newest_alarm(admin_client, action, **parameters):
-    alarm, *_ = await list_alarms(admin_client, **parameters)
-    response = await admin_client.post(f"/alarms/{alarm['id']}/{action}")
-    return response.raise_for_status().json()
-
-
-async def load_rows(session_factory, model):
-    """Load all rows of `model` in primary key order."""
-    async with session_factory() as session:
-        return (await session.scalars(select(model).order_by(*model.__table__.primary_key))).all()
+async def report_position(gateway_client, vehicle, **fields):
+    """Send one record for the current time, at the depot unless `fields` override that."""
+    result = await post_records(gateway_client, build_record(vehicle, **fields))
+    assert result["acceptedCount"] == 1

@@ -3,21 +3,20 @@ from datetime import datetime, timedelta
 import pytest
 
 from sweepline.clock import get_current_time
-from sweepline.models.user import Role
 from sweepline.tracking import service
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 RECORD_INTERVAL = timedelta(seconds=10)
 
 
 @pytest.fixture
 def report_latitudes(gateway_client, vehicle, clock):
-    async def report(*lats):
+    async def report_each_latitude(*lats):
         for lat in lats:
             clock.shift(RECORD_INTERVAL)
             await report_position(gateway_client, vehicle, lat=lat)
 
-    return report
+    return report_each_latitude
 
 
 async def get_track(client, vehicle, after_ts=None):
@@ -63,7 +62,7 @@ async def test_poll_returns_every_position_after_after_ts(
     assert list_latitudes(track) == [41.882, 41.883, 41.884]
 
 
-async def test_late_position_takes_its_chronological_index(
+async def test_late_position_is_sorted_by_timestamp(
     officer_client, gateway_client, vehicle, report_latitudes
 ):
     start = get_current_time()
@@ -114,11 +113,8 @@ async def test_share_member_gets_no_positions_from_before_joining(
     assert list_latitudes(track) == [41.883]
 
 
-async def test_admin_of_another_company_gets_404(sign_in, factory, vehicle):
-    other_admin = await factory.create_user(Role.ADMIN, await factory.create_company())
-    client = await sign_in(other_admin)
-
-    response = await client.get(f"/vehicles/{vehicle.id}/track")
+async def test_admin_of_another_company_gets_404(vehicle, other_admin_client):
+    response = await other_admin_client.get(f"/vehicles/{vehicle.id}/track")
 
     assert response.status_code == 404
 

@@ -9,12 +9,12 @@ from sweepline.tracking.service import MAX_TRACKED_VEHICLE_COUNT
 
 @pytest.fixture
 def track_vehicles(officer_client, clock):
-    async def track(*vehicles):
+    async def track_each_vehicle(*vehicles):
         for vehicle in vehicles:
             clock.shift(timedelta(seconds=1))
             await officer_client.get(f"/vehicles/{vehicle.id}/track")
 
-    return track
+    return track_each_vehicle
 
 
 async def list_recent_plates(client):

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 async def get_detail(client, vehicle):

@@ -1,5 +1,5 @@
 from sweepline.models.user import Role
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 async def receive_topics(live_socket, count):

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import event
 
 from sweepline.models import TrackedVehicle
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 
 
 async def list_plates(client, **params):

@@ -24,11 +24,11 @@ def upload_photo(admin_client, photo_url):
 
 @pytest.fixture
 def download_photo(admin_client, photo_url):
-    async def download():
+    async def download_image():
         response = await admin_client.get(photo_url)
         return Image.open(BytesIO(response.raise_for_status().content))
 
-    return download
+    return download_image
 
 
 @pytest.mark.parametrize(

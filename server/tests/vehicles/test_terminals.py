@@ -5,8 +5,7 @@ from sqlalchemy import select
 
 from sweepline.clock import get_current_time
 from sweepline.models import Position
-from sweepline.models.user import Role
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 from tests.support.responses import get_field_errors
 
 SIM_NUMBER = "89012600000000000042"
@@ -95,15 +94,13 @@ async def test_terminal_keeps_its_sim_number_within_the_company(
 
 
 async def test_another_company_does_not_receive_the_sim_number(
-    factory, sign_in, vehicle, patch_vehicle, vehicle_body
+    vehicle, patch_vehicle, vehicle_body, other_admin_client
 ):
-    other_admin = await factory.create_user(Role.ADMIN, await factory.create_company())
-    other_client = await sign_in(other_admin)
     await patch_vehicle(vehicle, simNumber=SIM_NUMBER)
     await patch_vehicle(vehicle, terminalId=None)
 
     body = vehicle_body | {"terminalId": vehicle.terminal_id}
-    response = await other_client.post("/vehicles", json=body)
+    response = await other_admin_client.post("/vehicles", json=body)
 
     assert response.json()["terminal"]["simNumber"] is None
 

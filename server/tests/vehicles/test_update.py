@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 
 from sweepline.models import Alarm, Position, Trip
 from sweepline.models.user import Role
-from tests.support.positions import report_position
+from tests.support.gateway import report_position
 from tests.support.responses import get_field_errors
 
 

@@ -6,10 +6,10 @@ from sweepline.vehicle_status import OFFLINE_TIMEOUT
 
 
 def evaluate_offline(
-    was_raised: bool, silent_since: datetime, now: datetime
+    was_raised: bool, inactive_since: datetime, now: datetime
 ) -> tuple[bool, Transition | None]:
-    is_offline = now - silent_since >= OFFLINE_TIMEOUT
+    is_offline = now - inactive_since >= OFFLINE_TIMEOUT
     if is_offline == was_raised:
         return is_offline, None
     kind = TransitionKind.RAISED if is_offline else TransitionKind.CLEARED
-    return is_offline, Transition(AlarmType.OFFLINE, kind, silent_since)
+    return is_offline, Transition(AlarmType.OFFLINE, kind, inactive_since)
