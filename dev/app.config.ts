@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };
 
 export default config;
