@@ -11,7 +11,7 @@ import { MapHeader } from '../../components/map/MapHeader';
 import { buildGeofenceSource, buildPinSource } from '../../components/map/sources';
 import { CAMERA_DURATION_MS } from '../../components/map/useCameraControl';
 import { useMeasuredHeight } from '../../components/map/useMeasuredHeight';
-import { Icon } from '../../components/ui';
+import { IconButton } from '../../components/ui';
 import { radii, spacing, useTheme } from '../../theme';
 import type { PartialAlarm } from './types';
 
@@ -48,16 +48,16 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
       <MapHeader
         title={plate}
         subtitle={t(`vehicles:types.${alarm.vehicleType}`)}
-        titleAction={{
-          accessibilityLabel: t('detail.openVehicle', { plate }),
-          onPress: () => navigation.navigate('VehicleFile', { vehicleId }),
-        }}
         onBack={() => navigation.goBack()}
         onLayout={handleHeaderLayout}
       >
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        </View>
+        <IconButton
+          icon="chevron-forward"
+          color="textSecondary"
+          accessibilityLabel={t('detail.openVehicle', { plate })}
+          onPress={() => navigation.navigate('VehicleFile', { vehicleId })}
+          style={styles.vehicleButton}
+        />
       </MapHeader>
       {isPanned && (
         <MapButtonColumn insets={insets}>
@@ -74,6 +74,5 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: '40%', marginBottom: -radii.sheet },
-  // Lies over the title, which is the touch target.
-  chevron: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
+  vehicleButton: { marginRight: -spacing.md },
 });

@@ -52,13 +52,16 @@ it('draws the geofence of a boundary alarm', async () => {
   ]);
 });
 
-it('opens tracking of the vehicle', async () => {
+it.each([
+  ['Tracking', 'Track'],
+  ['VehicleFile', 'Open the file of CP-1094'],
+])('opens the %s screen of the vehicle', async (expectedRoute, buttonName) => {
   const { navigation } = await renderAlarm();
 
-  await pressButton('Track');
+  await pressButton(buttonName);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
-    name: 'Tracking',
+    name: expectedRoute,
     params: { vehicleId: 'vehicle-1' },
   });
 });
