@@ -1,7 +1,7 @@
 """The text of SOS pushes and voice calls."""
 
 from sweepline.models.user import Language
-from sweepline.sos.schemas import SosCallSchema
+from sweepline.sos.schemas import SosPosition
 
 PUSH_TITLES = {
     Language.ENGLISH: "SOS from {driver_name}",
@@ -21,13 +21,13 @@ VOICE_VEHICLE_TEXTS = {
 }
 
 
-def format_push_title(call: SosCallSchema, language: Language) -> str:
-    return PUSH_TITLES[language].format(driver_name=call.driver_name)
+def format_push_title(driver_name: str, language: Language) -> str:
+    return PUSH_TITLES[language].format(driver_name=driver_name)
 
 
-def format_push_body(call: SosCallSchema, language: Language) -> str:
-    address = call.position.address if call.position else UNKNOWN_POSITION_TEXTS[language]
-    return f"{call.plate} · {address}" if call.plate else address
+def format_push_body(plate: str | None, position: SosPosition | None, language: Language) -> str:
+    address = position.address if position else UNKNOWN_POSITION_TEXTS[language]
+    return f"{plate} · {address}" if plate else address
 
 
 def format_voice_text(driver_name: str, plate: str | None, language: Language) -> str:

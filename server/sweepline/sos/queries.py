@@ -2,17 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import case, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sweepline.geocoding.geocoder import Geocoder
 from sweepline.models import SosCall, User, Vehicle
-from sweepline.models.sos_call import SosState
+from sweepline.models.sos_call import PositionSource, SosState
 from sweepline.models.user import Role
 from sweepline.pagination import AnyRow, AnySelect, PageRequest, fetch_page
 from sweepline.schemas import Page
 from sweepline.sos.schemas import SosCallFilter, SosCallSchema, SosPosition
+from sweepline.visibility import select_visible_vehicles
 
 FILTER_STATES = {
     SosCallFilter.OPEN: [SosState.SENT, SosState.RECEIVED],
@@ -22,11 +23,14 @@ FILTER_STATES = {
 AcknowledgingAdmin = aliased(User)
 ResolvingAdmin = aliased(User)
 
+# A company reads a former driver's current phone number only while their call is open.
+IS_PHONE_VISIBLE = or_(User.company_id == SosCall.company_id, SosCall.state != SosState.RESOLVED)
+
 SELECT_CALLS: AnySelect = (
     select(
         SosCall,
         User.name.label("driver_name"),
-        User.phone.label("driver_phone"),
+        case((IS_PHONE_VISIBLE, User.phone)).label("driver_phone"),
         Vehicle.plate,
         AcknowledgingAdmin.name.label("acknowledged_by_name"),
         ResolvingAdmin.name.label("resolved_by_name"),
@@ -38,10 +42,17 @@ SELECT_CALLS: AnySelect = (
 )
 
 
-def build_visible_filter(user: User) -> ColumnElement[bool]:
+def select_visible_calls(user: User) -> AnySelect:
     if user.role == Role.ADMIN:
-        return SosCall.company_id == user.company_id
-    return SosCall.user_id == user.id
+        calls = SELECT_CALLS.where(SosCall.company_id == user.company_id)
+        return calls.add_columns(true().label("is_position_visible"))
+    # A call can name any vehicle of the company, but must not reveal its position to the caller.
+    is_position_visible = or_(
+        SosCall.position_source == PositionSource.PHONE,
+        SosCall.vehicle_id.in_(select_visible_vehicles(user).with_only_columns(Vehicle.id)),
+    )
+    calls = SELECT_CALLS.where(SosCall.user_id == user.id)
+    return calls.add_columns(is_position_visible.label("is_position_visible"))
 
 
 async def list_calls(
@@ -51,7 +62,7 @@ async def list_calls(
     state_filter: SosCallFilter | None,
     page: PageRequest,
 ) -> Page[SosCallSchema]:
-    statement = SELECT_CALLS.where(build_visible_filter(user))
+    statement = select_visible_calls(user)
     if state_filter:
         statement = statement.where(SosCall.state.in_(FILTER_STATES[state_filter]))
     rows, next_cursor = await fetch_page(
@@ -60,9 +71,21 @@ async def list_calls(
     return Page(items=[build_call(row, geocoder) for row in rows], next_cursor=next_cursor)
 
 
-async def get_call(session: AsyncSession, geocoder: Geocoder, call_id: UUID) -> SosCallSchema:
-    result = await session.execute(SELECT_CALLS.where(SosCall.id == call_id))
+async def get_call(
+    session: AsyncSession, geocoder: Geocoder, user: User, call_id: UUID
+) -> SosCallSchema:
+    result = await session.execute(select_visible_calls(user).where(SosCall.id == call_id))
     return build_call(result.one(), geocoder)
+
+
+async def find_sent_call(
+    session: AsyncSession, geocoder: Geocoder, user: User, client_ref: UUID
+) -> SosCallSchema | None:
+    statement = select_visible_calls(user).where(
+        SosCall.user_id == user.id, SosCall.client_ref == client_ref
+    )
+    row = (await session.execute(statement)).one_or_none()
+    return build_call(row, geocoder) if row else None
 
 
 def build_position(call: SosCall, geocoder: Geocoder) -> SosPosition | None:
@@ -88,7 +111,7 @@ def build_call(row: AnyRow, geocoder: Geocoder) -> SosCallSchema:
         driver_phone=row.driver_phone,
         vehicle_id=call.vehicle_id,
         plate=row.plate,
-        position=build_position(call, geocoder),
+        position=build_position(call, geocoder) if row.is_position_visible else None,
         alerted_admin_count=call.alerted_admin_count,
         triggered_at=call.triggered_at,
         created_at=call.created_at,

@@ -52,7 +52,7 @@ async def acknowledge_sos_call(
     call_id: UUID, admin: CurrentAdmin, geocoder: GeocoderDependency, session: SessionDependency
 ) -> SosCallSchema:
     await service.acknowledge_call(session, admin, call_id)
-    return await queries.get_call(session, geocoder, call_id)
+    return await queries.get_call(session, geocoder, admin.user, call_id)
 
 
 @router.post("/{call_id}/resolve")
@@ -60,4 +60,4 @@ async def resolve_sos_call(
     call_id: UUID, admin: CurrentAdmin, geocoder: GeocoderDependency, session: SessionDependency
 ) -> SosCallSchema:
     await service.resolve_call(session, admin, call_id)
-    return await queries.get_call(session, geocoder, call_id)
+    return await queries.get_call(session, geocoder, admin.user, call_id)

@@ -22,7 +22,7 @@ class SosCallCreate(ApiModel):
     @model_validator(mode="after")
     def validate_coordinates(self) -> Self:
         if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must both be set or both be null")
+            raise ValueError(f"lat={self.lat} and lng={self.lng} must be given together")
         return self
 
 

@@ -20,8 +20,8 @@ from sweepline.models.delivery import DeliveryChannel
 from sweepline.models.sos_call import PositionSource, SosState
 from sweepline.models.user import Role
 from sweepline.sos.messages import format_push_body, format_push_title
-from sweepline.sos.queries import get_call
-from sweepline.sos.schemas import SosCallCreate, SosCallSchema
+from sweepline.sos.queries import build_position, find_sent_call, get_call
+from sweepline.sos.schemas import SosCallCreate, SosCallSchema, SosPosition
 
 ESCALATION_DELAY = timedelta(seconds=60)
 
@@ -31,7 +31,11 @@ async def create_call(
 ) -> SosCallSchema:
     """Return the new call, or the driver's existing call with the same `client_ref`."""
     if driver.role != Role.DRIVER or driver.company_id is None:
+        # Refusing the resend of a stored call would report that nobody was alerted.
+        if sent_call := await find_sent_call(session, geocoder, driver, request.client_ref):
+            return sent_call
         raise ForbiddenError(f"role={driver.role} is not allowed; expected role={Role.DRIVER}")
+
     now = get_current_time()
     admins = await list_admins(session, driver.company_id)
     vehicle_state = await find_vehicle_state(session, driver, request.vehicle_id)
@@ -53,9 +57,10 @@ async def create_call(
     )
     if new_call is None:
         result = await session.execute(select(SosCall.id).filter_by(**unique_key))
-        return await get_call(session, geocoder, result.scalar_one())
-    call = await get_call(session, geocoder, new_call.id)
-    pushes = [build_push(call, admin) for admin in admins]
+        return await get_call(session, geocoder, driver, result.scalar_one())
+    call = await get_call(session, geocoder, driver, new_call.id)
+    position = build_position(new_call, geocoder)
+    pushes = [build_push(call, position, admin) for admin in admins]
     await enqueue_pushes(session, pushes, sos_call_id=call.id)
     await publish_call_change(session, new_call)
     return call
@@ -107,11 +112,11 @@ def build_position_values(
     return {}
 
 
-def build_push(call: SosCallSchema, admin: User) -> Push:
+def build_push(call: SosCallSchema, position: SosPosition | None, admin: User) -> Push:
     return Push(
         user_id=admin.id,
-        title=format_push_title(call, admin.language),
-        body=format_push_body(call, admin.language),
+        title=format_push_title(call.driver_name, admin.language),
+        body=format_push_body(call.plate, position, admin.language),
         data=NotificationData(type="sos", id=call.id),
     )
 

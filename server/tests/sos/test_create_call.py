@@ -110,6 +110,41 @@ async def test_queued_call_keeps_its_vehicle_after_a_reassignment(
     assert call["vehicleId"] == str(previous_vehicle.id)
 
 
+async def test_driver_gets_no_terminal_position_of_a_vehicle_that_they_cannot_see(
+    driver_client, factory, company, session
+):
+    previous_vehicle = await factory.create_vehicle(company)
+    await set_terminal_position(session, get_current_time())
+
+    call = await send_sos_call(driver_client, vehicleId=str(previous_vehicle.id))
+
+    [listed_call] = (await driver_client.get("/sos-calls")).json()["items"]
+    assert (call["position"], listed_call["position"]) == (None, None)
+
+
+async def test_administrator_gets_the_terminal_position_of_a_reassigned_vehicle(
+    driver_client, admin_client, factory, company, session
+):
+    previous_vehicle = await factory.create_vehicle(company)
+    await set_terminal_position(session, get_current_time())
+
+    await send_sos_call(driver_client, vehicleId=str(previous_vehicle.id))
+
+    [call] = (await admin_client.get("/sos-calls")).json()["items"]
+    assert call["position"]["source"] == "terminal"
+
+
+async def test_resend_by_a_removed_driver_returns_the_stored_call(
+    driver_client, admin_client, driver
+):
+    call = await send_sos_call(driver_client)
+    await admin_client.delete(f"/drivers/{driver.id}")
+
+    resent_call = await send_sos_call(driver_client, clientRef=call["clientRef"])
+
+    assert resent_call["id"] == call["id"]
+
+
 async def test_call_that_names_a_deleted_vehicle_is_accepted(driver_client, vehicle, session):
     await session.execute(delete(Vehicle))
     await session.commit()

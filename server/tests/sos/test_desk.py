@@ -95,6 +95,20 @@ async def test_state_filter_lists_matching_calls_newest_first(
     assert [call["state"] for call in calls] == expected_states
 
 
+@pytest.mark.parametrize(
+    ("action", "expected_phone"), [("acknowledge", "+13125550142"), ("resolve", None)]
+)
+async def test_phone_of_a_removed_driver_is_listed_only_while_the_call_is_open(
+    action, expected_phone, call_url, admin_client, driver
+):
+    await admin_client.post(f"{call_url}/{action}")
+
+    await admin_client.delete(f"/drivers/{driver.id}")
+
+    [call] = await list_calls(admin_client)
+    assert call["driverPhone"] == expected_phone
+
+
 async def test_driver_deletion_removes_their_calls(call_url, admin_client, driver, session):
     await delete_user(session, driver)
 
