@@ -9,6 +9,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc as sqlalchemy_errors
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from sweepline.database import get_violated_constraint
@@ -71,6 +72,11 @@ async def handle_integrity_error(
     return build_error_response(HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message)
 
 
+async def handle_stale_data_error(_request: Request, _error: StaleDataError) -> JSONResponse:
+    message = "The request updates a row that a concurrent request deleted"
+    return build_error_response(HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message)
+
+
 async def handle_unavailable_resource(_request: Request, error: Exception) -> JSONResponse:
     logger.warning("resource_unavailable", error=repr(error))
     message = "The database or the media directory is unavailable; retry the request"
@@ -98,6 +104,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(sqlalchemy_errors.IntegrityError)(handle_integrity_error)
+    app.exception_handler(StaleDataError)(handle_stale_data_error)
     app.exception_handler(sqlalchemy_errors.DBAPIError)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)
     # SQLAlchemy does not wrap the errors of a failed connection attempt.

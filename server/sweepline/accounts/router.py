@@ -16,6 +16,7 @@ from sweepline.accounts.schemas import (
     SignInResult,
     UserProfile,
 )
+from sweepline.alarms.service import lock_vehicles_of_handled_alarms
 from sweepline.authentication import CurrentPrincipal, CurrentUser, issue_token
 from sweepline.config import Settings, SettingsDependency
 from sweepline.database import SessionDependency
@@ -113,6 +114,7 @@ async def delete_account(
     await credentials.require_password(session, user, body.password)
     await unassign_vehicle(session, user.id)
     await end_user_memberships(session, user.id)
+    await lock_vehicles_of_handled_alarms(session, user.id)
     await service.delete_user(session, user)
 
 

@@ -1,4 +1,4 @@
-"""Registration, profiles, roles and push tokens."""
+"""Registration, profiles and push tokens."""
 
 from uuid import UUID
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.alarms.queries import select_visible_alarms
@@ -58,3 +59,17 @@ async def handle_alarm(
     session.add(AlarmAction(alarm_id=alarm.id, kind=kind, user_id=user.id, note=note or None))
     await publish_change(session, Topic.ALARMS, Audience.VEHICLE_VIEWERS, [alarm.vehicle_id])
     await publish_vehicle_changes(session, [alarm.vehicle_id])
+
+
+async def lock_vehicles_of_handled_alarms(session: AsyncSession, user_id: UUID) -> None:
+    """Call before deleting a user.
+
+    The deletion locks the user and then these alarms. Ingest locks the alarms and then the users
+    that it pushes, so the two would deadlock unless both locked the vehicles first.
+    """
+    await session.execute(
+        select(Vehicle.id)
+        .where(Vehicle.id.in_(select(Alarm.vehicle_id).filter_by(handled_by=user_id)))
+        .order_by(Vehicle.id)
+        .with_for_update(key_share=True)
+    )

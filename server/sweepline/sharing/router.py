@@ -8,7 +8,7 @@ from sweepline.authentication import CurrentUser
 from sweepline.codes import CodeRedemption, limit_code_guesses
 from sweepline.database import SessionDependency
 from sweepline.errors import ForbiddenError
-from sweepline.models import Vehicle
+from sweepline.models import User, Vehicle
 from sweepline.rate_limits import ClientAddress
 from sweepline.sharing import service
 from sweepline.sharing.schemas import ShareCodeSchema, ShareMemberList, ShareRedemptionResult
@@ -17,18 +17,32 @@ from sweepline.visibility import can_share_vehicle, get_vehicle_access
 router = APIRouter(tags=["sharing"])
 
 
+def check_can_share(user: User, vehicle: Vehicle) -> None:
+    if not can_share_vehicle(user, vehicle):
+        raise ForbiddenError(
+            f"Only the driver and the administrators of vehicle_id={vehicle.id} manage its sharing"
+        )
+
+
 async def get_shareable_vehicle(
     vehicle_id: UUID, user: CurrentUser, session: SessionDependency
 ) -> Vehicle:
-    access = await get_vehicle_access(session, user, vehicle_id)
-    if not can_share_vehicle(user, access.vehicle):
-        raise ForbiddenError(
-            f"Only the driver and the administrators of vehicle_id={vehicle_id} manage its sharing"
-        )
-    return access.vehicle
+    vehicle = (await get_vehicle_access(session, user, vehicle_id)).vehicle
+    check_can_share(user, vehicle)
+    return vehicle
+
+
+async def lock_shareable_vehicle(
+    vehicle_id: UUID, user: CurrentUser, session: SessionDependency
+) -> Vehicle:
+    """Check under the lock, so that a driver who is being unassigned is refused."""
+    vehicle = (await get_vehicle_access(session, user, vehicle_id, for_update=True)).vehicle
+    check_can_share(user, vehicle)
+    return vehicle
 
 
 ShareableVehicle = Annotated[Vehicle, Depends(get_shareable_vehicle)]
+LockedShareableVehicle = Annotated[Vehicle, Depends(lock_shareable_vehicle)]
 
 
 @router.get("/vehicles/{vehicle_id}/share-codes/current")
@@ -41,7 +55,7 @@ async def get_share_code(
 
 @router.post("/vehicles/{vehicle_id}/share-codes", status_code=HTTPStatus.CREATED)
 async def create_share_code(
-    vehicle: ShareableVehicle, user: CurrentUser, session: SessionDependency
+    vehicle: LockedShareableVehicle, user: CurrentUser, session: SessionDependency
 ) -> ShareCodeSchema:
     """Create a code that replaces the vehicle's previous one."""
     return ShareCodeSchema.model_validate(
@@ -77,6 +91,6 @@ async def delete_share_member(
 ) -> None:
     """Leave a share, or revoke a member. Revoking also invalidates the current code."""
     if user_id != user.id:
-        await get_shareable_vehicle(vehicle_id, user, session)
+        await lock_shareable_vehicle(vehicle_id, user, session)
         await service.invalidate_share_code(session, vehicle_id)
     await service.delete_member(session, vehicle_id, user_id)

@@ -16,13 +16,12 @@ from sweepline.sharing.service import end_vehicle_sharing
 from sweepline.vehicle_status import DisplayState
 from sweepline.vehicles import photo_router
 from sweepline.vehicles.changes import publish_vehicle_edit, publish_viewer_change
-from sweepline.vehicles.dependencies import LockedVehicle
+from sweepline.vehicles.dependencies import LockedVehicle, lock_editable_vehicle
 from sweepline.vehicles.detail import get_vehicle_detail
 from sweepline.vehicles.photos import delete_photo_file
 from sweepline.vehicles.schemas import VehicleCreate, VehicleDetail, VehicleSummary, VehicleUpdate
 from sweepline.vehicles.service import save_vehicle
 from sweepline.vehicles.summaries import list_summaries
-from sweepline.vehicles.terminals import replace_terminal
 
 router = APIRouter(prefix="/vehicles", tags=["vehicles"])
 router.include_router(photo_router.router)
@@ -100,7 +99,13 @@ async def delete_vehicle(
     vehicle: LockedVehicle,
 ) -> None:
     """Delete a vehicle with its positions, trips, alarms, shares and photo."""
-    await replace_terminal(session, vehicle, None)
+    # Deleting a long history holds the vehicle's lock for seconds. Ingest, the alarm job and
+    # geofence edits do not wait for a vehicle that has neither a terminal nor a geofence.
+    await save_vehicle(session, vehicle, VehicleUpdate(terminal_id=None, geofence_id=None))
+    await reconcile_vehicle(session, vehicle.id, is_terminal_new=True)
+    await session.commit()
+
+    await lock_editable_vehicle(session, vehicle)
     await session.delete(vehicle)
     await publish_viewer_change(session, vehicle)
     await publish_vehicle_edit(session, vehicle)
