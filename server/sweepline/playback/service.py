@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sweepline.errors import ErrorCode, InvalidInputError
@@ -55,6 +55,14 @@ async def load_playback(
 async def _load_track(
     session: AsyncSession, vehicle_id: UUID, start: datetime, end: datetime
 ) -> Track:
+    is_in_period = and_(Position.vehicle_id == vehicle_id, Position.ts >= start, Position.ts < end)
+    # `find_outliers` accepts the first position, so the track starts at one that ingest accepted.
+    first_ts = (
+        select(func.min(Position.ts))
+        .where(is_in_period, ~Position.is_outlier)
+        .correlate(None)
+        .scalar_subquery()
+    )
     columns = [
         func.date_part("epoch", Position.ts),
         Position.lat,
@@ -65,7 +73,7 @@ async def _load_track(
     # Python object per position.
     result = await session.execute(
         select(*(func.string_agg(func.float8send(column), b"") for column in columns)).where(
-            Position.vehicle_id == vehicle_id, Position.ts >= start, Position.ts < end
+            is_in_period, Position.ts >= first_ts
         )
     )
     track = Track(*(np.frombuffer(data or b"", ">f8").astype(np.float64) for data in result.one()))

@@ -3,8 +3,10 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from sweepline.clock import get_current_time
 from sweepline.models import Alarm, Position
 from sweepline.models.alarm import AlarmType
+from tests.support.gateway import build_record, post_records
 
 START = datetime(2027, 1, 10, tzinfo=UTC)
 MINUTE = timedelta(minutes=1)
@@ -79,6 +81,20 @@ async def test_response_has_the_totals(admin_client, vehicle, store_positions):
     playback = (await request_playback(admin_client, vehicle)).json()
 
     assert (playback["distanceKm"], playback["drivingSeconds"]) == (2, 120)
+
+
+async def test_outlier_at_the_start_of_the_period_adds_no_distance(
+    admin_client, gateway_client, vehicle
+):
+    north_meters_by_second = {-10: 0, 0: 900, 10: 100, 20: 200, 30: 300}
+    await post_records(
+        gateway_client, *(build_record(vehicle, *item) for item in north_meters_by_second.items())
+    )
+    start = get_current_time()
+
+    response = await request_playback(admin_client, vehicle, start, start + MINUTE)
+
+    assert response.json()["distanceKm"] == 0.2
 
 
 async def test_reported_speed_takes_precedence_over_the_estimate(
