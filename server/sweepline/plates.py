@@ -1,11 +1,11 @@
 """Plate normalisation."""
 
-import unicodedata
+from sweepline.typed_text import normalize_typed_text
 
 
 def normalize_plate(plate: str) -> str:
     """Return the display form of `plate`: NFKC, upper case, single spaces."""
-    return " ".join(unicodedata.normalize("NFKC", plate).upper().split())
+    return " ".join(normalize_typed_text(plate).upper().split())
 
 
 def build_plate_key(plate: str) -> str:

@@ -1,13 +1,13 @@
 """Phone numbers and e-mail addresses, in the one form that is stored and compared."""
 
 import re
-import unicodedata
 from typing import Annotated
 
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
 from sweepline.schemas import NormalizedText
+from sweepline.typed_text import normalize_typed_text
 
 E164_PATTERN = re.compile(r"\+[1-9][0-9]{6,14}")
 PHONE_SEPARATOR_PATTERN = re.compile(r"[\s().-]")
@@ -18,19 +18,19 @@ def is_email(identifier: str) -> bool:
 
 
 def normalize_email(email: str) -> str:
-    address = validate_email(unicodedata.normalize("NFKC", email), check_deliverability=False)
+    address = validate_email(normalize_typed_text(email), check_deliverability=False)
     return address.normalized.lower()
 
 
 def normalize_phone(phone: str) -> str:
-    number = PHONE_SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", phone))
+    number = PHONE_SEPARATOR_PATTERN.sub("", normalize_typed_text(phone))
     if not E164_PATTERN.fullmatch(number):
         raise ValueError("a phone number must be in E.164 format, such as +13125550142")
     return number
 
 
 def normalize_identifier(identifier: str) -> str:
-    text = unicodedata.normalize("NFKC", identifier).strip()
+    text = normalize_typed_text(identifier)
     return normalize_email(text) if is_email(text) else normalize_phone(text)
 
 

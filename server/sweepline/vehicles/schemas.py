@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
@@ -9,6 +8,7 @@ from pydantic import AfterValidator, BeforeValidator, Field, field_validator
 from sweepline.models.vehicle import DEFAULT_SPEED_LIMIT_KMH, DEFAULT_SYSTEM_VOLTS, VehicleType
 from sweepline.plates import build_plate_key, normalize_plate
 from sweepline.schemas import ApiModel, Latitude, Longitude, NormalizedText, Timestamp
+from sweepline.typed_text import normalize_typed_text
 from sweepline.vehicle_status import VehicleStatus
 
 MIN_PLATE_SEARCH_LENGTH = 3
@@ -18,8 +18,8 @@ def normalize_plate_input(value: object) -> object:
     return normalize_plate(value) if isinstance(value, str) else value
 
 
-def normalize_character_width(value: object) -> object:
-    return unicodedata.normalize("NFKC", value) if isinstance(value, str) else value
+def normalize_identifier_input(value: object) -> object:
+    return normalize_typed_text(value) if isinstance(value, str) else value
 
 
 def check_plate_is_searchable(plate: str) -> str:
@@ -40,13 +40,13 @@ Plate = Annotated[
 TerminalId = Annotated[
     str,
     Field(min_length=1, max_length=64),
-    BeforeValidator(normalize_character_width),
+    BeforeValidator(normalize_identifier_input),
     NormalizedText,
 ]
 SimNumber = Annotated[
     str,
     Field(min_length=1, max_length=32),
-    BeforeValidator(normalize_character_width),
+    BeforeValidator(normalize_identifier_input),
     NormalizedText,
 ]
 SpeedLimit = Annotated[int, Field(ge=10, le=120)]

@@ -70,6 +70,7 @@ async def test_registration_names_the_invalid_field(anonymous_client, field, val
         ("ana@example.com", "  Ana@Example.COM "),
         ("ana@example.com", "ａｎａ＠example.com"),
         ("+13125550199", "+1 (312) 555-0199"),
+        ("+13125550199", "\u202d+1 312 555 0199\u202c"),
         ("+8613800138000", "＋８６ １３８ ００１３ ８０００"),
     ],
 )

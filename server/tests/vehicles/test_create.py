@@ -49,6 +49,11 @@ async def test_terminal_id_is_normalized_and_keeps_leading_zeros(post_vehicle):
     assert (await post_vehicle(terminalId=" ００１３８ ")).json()["terminalId"] == "00138"
 
 
+@pytest.mark.parametrize("pasted_id", ["\u202d00138\u202c", "00138\u200b", "\ufeff 00138"])
+async def test_terminal_id_drops_invisible_format_characters(post_vehicle, pasted_id):
+    assert (await post_vehicle(terminalId=pasted_id)).json()["terminalId"] == "00138"
+
+
 @pytest.mark.parametrize("speed_limit", [10, 120])
 async def test_speed_limit_bounds_are_accepted(post_vehicle, speed_limit):
     assert (await post_vehicle(speedLimitKmh=speed_limit)).json()["speedLimitKmh"] == speed_limit
