@@ -48,6 +48,9 @@ def read_layer(path: Path, layer_name: str) -> list[NamedGeometry]:
     except (DataSourceError, DataLayerError) as error:
         raise MapFileError(f"cannot read layer={layer_name} of path={path}: {error}") from error
 
+    if metadata["crs"] is None:
+        raise MapFileError(f"layer={layer_name} of path={path} has no coordinate reference system")
+
     keys = [field.lower() for field in metadata["fields"]]
     has_osm_tags = not OSM_TAG_KEYS.isdisjoint(keys)
     transformer = Transformer.from_crs(metadata["crs"], "EPSG:4326", always_xy=True)

@@ -122,6 +122,11 @@ async def test_unusable_file_is_rejected_with_its_cause(import_text, text, expec
         await import_text(text)
 
 
+async def test_table_without_coordinates_is_rejected(import_text):
+    with pytest.raises(MapFileError, match="coordinate reference system"):
+        await import_text("name,district\nN Orleans St,River North\n", "roads.csv")
+
+
 @pytest.mark.filterwarnings("ignore::RuntimeWarning:pyogrio")
 async def test_feature_with_an_invalid_geometry_is_reported(import_text, capsys):
     collection = json.loads(build_geojson({"name": "N Orleans St"}))
