@@ -80,3 +80,11 @@ async def test_unregistering_deletes_the_push_token(family_client, session):
     await family_client.delete("/me/push-token")
 
     assert await list_push_token_owners(session) == []
+
+
+async def test_sign_out_deletes_the_push_token(family_client, session):
+    await family_client.put("/me/push-token", json=PUSH_REGISTRATION)
+
+    await family_client.post("/auth/logout")
+
+    assert await list_push_token_owners(session) == []

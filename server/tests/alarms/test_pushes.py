@@ -31,6 +31,16 @@ async def test_administrators_driver_and_share_members_are_pushed_once_each(
     assert count_by_user(await dispatch_pushes()) == {admin.id: 1, driver.id: 1, family.id: 1}
 
 
+async def test_officer_who_tracks_the_vehicle_is_not_pushed(
+    gateway_client, officer_client, dispatch_pushes, vehicle, driver
+):
+    await officer_client.get(f"/vehicles/{vehicle.id}/track")
+
+    await post_records(gateway_client, build_record(vehicle, event="tamper"))
+
+    assert count_by_user(await dispatch_pushes()) == {driver.id: 1}
+
+
 async def test_user_with_pushes_disabled_is_not_pushed(
     gateway_client, dispatch_pushes, factory, company, vehicle, driver
 ):

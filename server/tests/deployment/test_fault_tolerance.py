@@ -2,8 +2,10 @@
 
 import asyncio
 import math
+import secrets
 from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from httpx2 import HTTPStatusError
@@ -14,12 +16,17 @@ from benchmarks.environment import open_environment
 from benchmarks.records import build_record
 from dev.databases import execute_maintenance_statement
 from sweepline.clock import get_current_time
+from sweepline.events import Audience, NotificationEvent, publish_events
+from sweepline.live.schemas import CloseCode
 from sweepline.models import Position
 from sweepline.models.user import Role
 from tests.support.sockets import LiveSocket
 
 VEHICLE_COUNT = 50
 RECOVERY_TIMEOUT_SECONDS = 30
+# 20 MB in total, which exceeds the kernel's socket buffers and the outbox together.
+NOTIFICATION_COUNT = 3000
+NOTIFICATION_BATCH_SIZE = 100
 
 
 @pytest.fixture
@@ -57,6 +64,29 @@ async def acknowledged_timestamps(environment, post_records, batches):
     await environment.server.kill_workers()
     await asyncio.wait(requests.values())
     return [ts for ts, request in requests.items() if request.exception() is None]
+
+
+@pytest.fixture
+async def stalled_and_reading_sockets(environment, admin_token):
+    """Two sockets that were sent the same notifications. The first has read none of them."""
+    stalled_connection = await environment.open_socket(admin_token)
+    stalled_connection.transport.pause_reading()
+    environment.exit_stack.callback(stalled_connection.transport.abort)
+    reading_socket = LiveSocket(await environment.open_socket(admin_token))
+    for _ in range(NOTIFICATION_COUNT // NOTIFICATION_BATCH_SIZE):
+        events = [build_incompressible_notification() for _ in range(NOTIFICATION_BATCH_SIZE)]
+        async with environment.session_factory.begin() as session:
+            await publish_events(session, events)
+        for _ in events:
+            await reading_socket.receive_message("notification")
+    return LiveSocket(stalled_connection), reading_socket
+
+
+def build_incompressible_notification():
+    body = secrets.token_urlsafe(5000)
+    return NotificationEvent(
+        audience=Audience.EVERYONE, audience_ids=[], id=uuid4(), title="Title", body=body, data={}
+    )
 
 
 async def count_positions(environment, timestamps):
@@ -137,3 +167,22 @@ async def test_ingest_continues_while_a_webhook_hangs(environment, post_records)
     response = await post_records([second | {"event": "tamper"}])
 
     assert response.json()["acceptedCount"] == 1
+
+
+async def test_client_that_never_reads_does_not_affect_other_clients(
+    environment, post_records, stalled_and_reading_sockets
+):
+    _, reading_socket = stalled_and_reading_sockets
+    vehicle = environment.fleet.vehicles[0]
+
+    await post_records([build_record(vehicle, get_current_time() + timedelta(seconds=1))])
+
+    assert [update["id"] for update in await reading_socket.receive_updates()] == [str(vehicle.id)]
+
+
+async def test_client_that_never_reads_is_disconnected(stalled_and_reading_sockets):
+    stalled_socket, _ = stalled_and_reading_sockets
+
+    stalled_socket.connection.transport.resume_reading()
+
+    assert await stalled_socket.receive_close_code() == CloseCode.TRY_AGAIN_LATER

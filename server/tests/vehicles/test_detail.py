@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.alarms import handle_newest_alarm
 from tests.support.gateway import report_position
 
 
@@ -95,3 +96,13 @@ async def test_terminal_is_removed_after_a_tamper_event(vehicle, admin_client, g
     await report_position(gateway_client, vehicle, event="tamper")
 
     assert (await get_detail(admin_client, vehicle))["terminal"]["status"] == "removed"
+
+
+async def test_terminal_is_online_after_its_tamper_alarm_is_closed(
+    vehicle, admin_client, gateway_client
+):
+    await report_position(gateway_client, vehicle, event="tamper")
+
+    await handle_newest_alarm(admin_client, "close")
+
+    assert (await get_detail(admin_client, vehicle))["terminal"]["status"] == "online"
