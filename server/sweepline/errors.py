@@ -116,8 +116,3 @@ class InvalidInputError(ApiError):
 class RateLimitError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     default_code = ErrorCode.RATE_LIMITED
-
-
-class ServiceUnavailableError(ApiError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
-    default_code = ErrorCode.SERVICE_UNAVAILABLE

@@ -4,8 +4,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sweepline.clock import get_current_time
-from sweepline.models.base import Base, CreationTime, UuidPrimaryKey
+from sweepline.models.base import Base, UuidPrimaryKey
 
 
 class Geofence(Base):
@@ -17,4 +16,3 @@ class Geofence(Base):
     name: Mapped[str]
     # [lng, lat] vertices; the first is not repeated at the end.
     polygon: Mapped[list[list[float]]] = mapped_column(JSONB)
-    updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)

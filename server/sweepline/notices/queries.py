@@ -15,6 +15,7 @@ from sweepline.models.user import Role
 from sweepline.notices.schemas import DeliveryCount, NoticeAudience, NoticeCounts, NoticeSchema
 from sweepline.pagination import AnyRow, AnySelect, PageRequest, fetch_page
 from sweepline.schemas import Page
+from sweepline.visibility import is_company_admin
 
 UNUSED_CHANNEL_COUNT = DeliveryCount(delivered=0, failed=0, pending=0)
 
@@ -123,7 +124,7 @@ async def fetch_counts(
 
 def build_notice(user: User, row: AnyRow, channel_counts: ChannelCounts) -> NoticeSchema:
     notice: Notice = row.Notice
-    can_see_counts = user.role == Role.ADMIN and user.company_id == notice.sender_company_id
+    can_see_counts = is_company_admin(user, notice.sender_company_id)
     counts = {
         channel.value: channel_counts.get(channel, UNUSED_CHANNEL_COUNT)
         for channel in NoticeChannel

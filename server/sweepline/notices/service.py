@@ -86,7 +86,7 @@ async def enqueue_notice_pushes(session: AsyncSession, notice: Notice) -> None:
         & User.push_enabled
         & (User.id != notice.sender_id)
     )
-    statement = build_bulk_insert(
+    statement = build_delivery_insert(
         notice,
         DeliveryChannel.PUSH,
         recipient_filter,
@@ -102,7 +102,7 @@ async def enqueue_notice_pushes(session: AsyncSession, notice: Notice) -> None:
 async def enqueue_phone_deliveries(
     session: AsyncSession, notice: Notice, channel: NoticeChannel
 ) -> NoticeChannelCount:
-    statement = build_bulk_insert(
+    statement = build_delivery_insert(
         notice,
         DeliveryChannel(channel),
         build_recipient_filter(notice.company_id, channel),
@@ -115,7 +115,7 @@ async def enqueue_phone_deliveries(
     )
 
 
-def build_bulk_insert(
+def build_delivery_insert(
     notice: Notice,
     channel: DeliveryChannel,
     recipient_filter: ColumnElement[bool],
