@@ -9,6 +9,8 @@ import { createStyles, radii, sizes } from '../../theme';
 const THUMB_SIZE = 24;
 const TRACK_HEIGHT = 6;
 const MARK_WIDTH = 8;
+/** Wide marks for more stops than this would hide the played part of the track. */
+const MAX_WIDE_MARK_COUNT = 8;
 const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -87,10 +89,11 @@ export function Scrubber({
 
 const Marks = memo(function Marks({ stops, alarms }: ScrubberMarks): ReactNode {
   const styles = useStyles();
+  const isDense = stops.length > MAX_WIDE_MARK_COUNT;
   return (
     <>
       {listDistinctPercentages(stops).map((left) => (
-        <View key={left} style={[styles.mark, { left }]} />
+        <View key={left} style={[styles.mark, isDense && styles.narrowMark, { left }]} />
       ))}
       {listDistinctPercentages(alarms).map((left) => (
         <View key={left} style={[styles.mark, styles.alarmMark, { left }]} />
@@ -124,6 +127,7 @@ const useStyles = createStyles(({ colors }) => ({
     marginLeft: -MARK_WIDTH / 2,
     backgroundColor: colors.text,
   },
+  narrowMark: { width: 2, marginLeft: -1 },
   alarmMark: {
     top: -2 * TRACK_HEIGHT,
     height: MARK_WIDTH,
