@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -27,7 +28,10 @@ export interface SheetProps extends PropsWithChildren {
  * another modal while this one is animating out.
  */
 export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactNode {
-  if (!isVisible) return null;
+  // When a notification opens another screen, iOS would keep the modal above it. Android would
+  // dismiss the modal without an event, and it would then block the queue.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) return null;
   return (
     <QueuedModal>
       <VisibleSheet {...sheetProps} />

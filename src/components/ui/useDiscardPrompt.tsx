@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,12 +23,15 @@ interface DiscardPrompt {
 export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const isExitAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isExitAllowed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isExitAllowed.current) return navigation.dispatch(data.action);
+    // An action can remove several routes, and only the focused one can show a sheet.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(data.action);
   });
 
   function allowExit(): void {
@@ -46,6 +55,7 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
         onClose={() => setBlockedAction(null)}
         onConfirm={() => {
           setBlockedAction(null);
+          allowExit();
           navigation.dispatch(blockedAction);
         }}
       />

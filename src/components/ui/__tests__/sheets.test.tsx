@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState, type ComponentProps, type PropsWithChildren } from 'react';
 
 import { ConfirmationSheet, OptionSheet, Sheet } from '..';
@@ -37,6 +37,23 @@ describe('Sheet', () => {
     await advanceTime(ANIMATION_DURATION_MS);
 
     expect(screen.getByRole('heading')).toHaveTextContent('Second');
+  });
+
+  it('unmounts its modal while another screen is focused', async () => {
+    const { navigation } = await renderComponent(<OpenSheet title="First" />);
+
+    act(() => navigation.navigate('Alarms'));
+
+    expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('reappears when its screen is focused again', async () => {
+    const { navigation } = await renderComponent(<OpenSheet title="First" />);
+    act(() => navigation.navigate('Alarms'));
+
+    act(() => navigation.goBack());
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
   });
 
   it('shows a nested sheet at once', async () => {

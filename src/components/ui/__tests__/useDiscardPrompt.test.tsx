@@ -1,3 +1,6 @@
+import { StackActions } from '@react-navigation/native';
+import { act } from '@testing-library/react-native';
+
 import { Screen, useDiscardPrompt } from '..';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
@@ -32,4 +35,29 @@ it('leaves a changed form if the user discards the changes', async () => {
   await pressButton('Discard changes');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+});
+
+describe('under another screen', () => {
+  async function popCoveredForm() {
+    const { navigation } = await renderForm(true);
+    act(() => navigation.navigate('Alarms'));
+    act(() => navigation.dispatch(StackActions.popTo('Tabs')));
+    return navigation;
+  }
+
+  it('returns to the changed form if the user keeps editing', async () => {
+    const navigation = await popCoveredForm();
+
+    await pressButton('Keep editing');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Profile');
+  });
+
+  it('completes the navigation if the user discards the changes', async () => {
+    const navigation = await popCoveredForm();
+
+    await pressButton('Discard changes');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+  });
 });
