@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { formatBadgeCount } from '../../lib/formatText';
 import { createStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { formatBadgeCount } from '../../lib/formatText';
 
 type IconButtonVariant = 'plain' | 'primary' | 'secondary' | 'tonal' | 'inverse';
 

@@ -17,7 +17,13 @@ export function SectionHeader({ title, detail }: { title: string; detail?: strin
         {title}
       </Text>
       {detail ? (
-        <Text variant="label" weight="medium" color="textSecondary">
+        <Text
+          variant="label"
+          weight="medium"
+          color="textSecondary"
+          align="right"
+          style={styles.detail}
+        >
           {detail}
         </Text>
       ) : null}
@@ -28,4 +34,5 @@ export function SectionHeader({ title, detail }: { title: string; detail?: strin
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   title: { flex: 1 },
+  detail: { maxWidth: '50%' },
 });

@@ -40,6 +40,8 @@ export function Text({
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
+        // iOS shrinks text to its minimum size if a rounded frame is lower than `lineHeight`.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />
