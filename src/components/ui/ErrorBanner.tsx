@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { translateError } from '../../i18n';
-import { isConnectionError } from '../../services/api/errors';
+import { ApiError, isConnectionError } from '../../services/api/errors';
 import { Banner } from './Banner';
 
 interface ErrorBannerProps {
   error: unknown;
-  /** Offered for a connection error, the only kind that an unchanged request can overcome. */
+  /** Offered for connection and server errors, after which an unchanged request can succeed. */
   onRetry?: () => void;
 }
 
@@ -15,6 +15,8 @@ interface ErrorBannerProps {
 export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
   const { t } = useTranslation();
   if (!error) return null;
+  const retryAction = onRetry && { label: t('retry'), onPress: onRetry };
+  const isServerError = error instanceof ApiError && error.status >= 500;
 
   return isConnectionError(error) ? (
     <Banner
@@ -22,9 +24,14 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
       icon="cloud-offline-outline"
       title={t('cannotConnect.title')}
       message={t('cannotConnect.message')}
-      action={onRetry && { label: t('retry'), onPress: onRetry }}
+      action={retryAction}
     />
   ) : (
-    <Banner tone="error" icon="alert-circle-outline" title={translateError(error)} />
+    <Banner
+      tone="error"
+      icon="alert-circle-outline"
+      title={translateError(error)}
+      action={isServerError ? retryAction : undefined}
+    />
   );
 }
