@@ -34,6 +34,7 @@ export { SelectionRow } from './SelectionRow';
 export { Sheet } from './Sheet';
 export { ListSkeleton, RowGroupSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { StatisticsRow, type Statistic } from './StatisticsRow';
+export { StatusBarBackground } from './StatusBarBackground';
 export { COMPACT_FONT_SCALE_LIMIT, Text } from './Text';
 export { TextField } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';

@@ -57,6 +57,7 @@ export function useBasemapStyle(accessToken: string): BasemapStyle {
     });
   }, []);
 
+  // @rnmapbox/maps emits no error event on Android, where only this timeout detects a failure.
   useEffect(() => {
     if (state !== 'loading') return;
     const timer = setTimeout(handleLoadError, STYLE_TIMEOUT_MS);
