@@ -90,6 +90,10 @@ test('SOS sent, received and resolved', async ({ app, backend }) => {
   await expect(app.getText('SOS sent')).toBeVisible();
   await app.captureScreen('sos/sent');
 
+  await app.getButton('Send another SOS').click();
+  await app.captureScreen('sos/another-call');
+  await app.getButton('View').click();
+
   await handleSosCall(backend, admin, call, 'acknowledge');
   await expect(app.getText('SOS received')).toBeVisible();
   await app.captureVariants('sos/received');
@@ -134,4 +138,21 @@ test('SOS refused', async ({ app, backend }) => {
   await backend.createClient(admin).DELETE('/drivers/{driver_id}', { params });
   await expect(app.getButton('Done')).toBeVisible();
   await app.captureScreen('sos/refused-after-removal');
+});
+
+test('SOS unconfirmed, then signed out', async ({ app, backend }) => {
+  const { driver } = await createSosCompany(backend);
+  await app.launch(driver);
+  await app.network.failRequests('/sos-calls');
+  await sendSos(app);
+  await expect(app.getText(/^Trying again in/)).toBeVisible();
+  await app.captureScreen('sos/unconfirmed');
+
+  await app.openTab('Me');
+  await app.getButton('Sign out').click();
+  await app.captureScreen('sos/sign-out');
+
+  await app.getButton('Sign out anyway').click();
+  await expect(app.getText(/^Sign in again to send it/)).toBeVisible();
+  await app.captureVariants('sos/signed-out');
 });

@@ -82,6 +82,17 @@ test('SOS desk error', async ({ app, backend }) => {
   await app.captureScreen('sosDesk/error');
 });
 
+test('SOS desk after a failed refetch', async ({ app, backend }) => {
+  const { admin, driver } = await createSosCompany(backend);
+  await app.launch(admin);
+  await app.openTab('SOS desk');
+  await expect(app.getText('No open calls')).toBeVisible();
+  await app.network.failRequests('/sos-calls');
+  await createSosCall(backend, driver);
+  await expect(app.getText('Couldn’t check for new calls')).toBeVisible();
+  await app.captureScreen('sosDesk/refetch-error');
+});
+
 test('SOS banner on other screens', async ({ app, backend }) => {
   const { admin, driver } = await createSosCompany(backend);
   await createSosCall(backend, driver);

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectivityBanner } from '../components/ConnectivityBanner';
-import { Chip, ChipRow, Screen } from '../components/ui';
+import { Banner, Chip, ChipRow, Screen } from '../components/ui';
 import { useCurrentUser } from '../context/authentication';
+import { useConnectivity } from '../context/connectivity';
 import { OpenCallList } from '../features/sosDesk/OpenCallList';
 import { useOpenCalls, useWaitingCalls } from '../features/sosDesk/queries';
 import { ResolvedCallList } from '../features/sosDesk/ResolvedCallList';
@@ -16,7 +17,9 @@ export function SosDeskScreen(): ReactNode {
   const { t } = useTranslation('sosDesk');
   const [filter, setFilter] = useState<Schemas['SosCallFilter']>('open');
   const { companyName } = useCurrentUser();
-  const count = useOpenCalls().data?.length;
+  const { isOnline } = useConnectivity();
+  const { data: openCalls, isRefetchError } = useOpenCalls();
+  const count = openCalls?.length;
   const newestWaitingCallId = useWaitingCalls().at(-1)?.id;
 
   // The history must not hide a call that needs a response.
@@ -30,6 +33,14 @@ export function SosDeskScreen(): ReactNode {
     <Screen title={t('title')} subtitle={count ? t('openCount', { count }) : (companyName ?? '')}>
       <View style={styles.controls}>
         <ConnectivityBanner message={t('offline')} style={styles.banner} />
+        {isOnline && isRefetchError && (
+          <Banner
+            icon="alert-circle-outline"
+            title={t('refetchFailed.title')}
+            message={t('refetchFailed.message')}
+            style={styles.banner}
+          />
+        )}
         <ChipRow>
           <Chip
             label={count ? t('filters.openWithCount', { count }) : t('filters.open')}

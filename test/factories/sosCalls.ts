@@ -1,4 +1,4 @@
-import type { SosCall } from '../../src/features/sos/types';
+import type { QueuedCall, SosCall } from '../../src/features/sos/types';
 import type { Schemas } from '../../src/services/api/types';
 import { buildPastTimestamp, NOW } from '../clock';
 
@@ -46,4 +46,9 @@ export function buildSosReachability(
   overrides: Partial<Schemas['SosReachability']> = {},
 ): Schemas['SosReachability'] {
   return { isPushAvailable: true, hasPushToken: true, isVoiceAvailable: true, ...overrides };
+}
+
+export function buildQueuedCall(triggeredAt = NOW): QueuedCall {
+  const request = { clientRef: 'client-ref-1', triggeredAt };
+  return { request, state: 'waiting', hasFailed: true, nextAttemptAt: 0 };
 }

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../context/api';
-import { useAuthentication } from '../../context/authentication';
+import { useAuthentication, useCurrentUser } from '../../context/authentication';
 import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { deleteStoredCall } from '../sos/callStorage';
 
 interface AccountRequests {
   updateProfile: (changes: Schemas['ProfileUpdate']) => Promise<void>;
@@ -16,6 +17,7 @@ export function useAccountRequests(): AccountRequests {
   const api = useApi();
   const queryClient = useQueryClient();
   const { token, endSession } = useAuthentication();
+  const { id: userId } = useCurrentUser();
 
   return {
     async updateProfile(body) {
@@ -28,6 +30,7 @@ export function useAccountRequests(): AccountRequests {
     async deleteAccount(body) {
       await api.DELETE('/me', { body });
       if (token) endSession(token);
+      await deleteStoredCall(userId);
     },
   };
 }

@@ -10,6 +10,7 @@ import { useFormMutation } from '../../components/useFormMutation';
 import { useServices } from '../../context/services';
 import { spacing } from '../../theme';
 import { useLinkedCode } from '../codes/linkedCode';
+import { UnsentCallWarning } from '../sos/UnsentCallWarning';
 import { CurrentPasswordField, IdentifierField } from './fields';
 import { buildIdentifierSchema, currentPasswordSchema } from './schemas';
 import { useSessionRequests } from './useSessionRequests';
@@ -36,6 +37,7 @@ export function SignInForm({ onForgotPassword }: SignInFormProps): ReactNode {
 
   return (
     <View style={styles.form}>
+      <UnsentCallWarning />
       {linkedCode && (
         <Banner
           tone="primary"

@@ -17,11 +17,12 @@ export function QueuedCallView({ call }: { call: QueuedCall }): ReactNode {
   const now = useServerTime(1000);
   const [isCancelling, setIsCancelling] = useState(false);
   const status = getQueuedCallStatus(call, isOnline);
+  const isDelayed = status === 'queued' || status === 'unconfirmed';
   const removeCall = () => queue.removeCall(call.request.clientRef);
 
   return (
     <StatusView status={status}>
-      {status === 'queued' && <Banner icon="phone-portrait-outline" title={t('keepOpen')} />}
+      {isDelayed && <Banner icon="phone-portrait-outline" title={t('keepOpen')} />}
       <Card>
         <Timeline steps={buildQueuedCallSteps(call, now)} />
       </Card>

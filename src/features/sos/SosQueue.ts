@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { getServerTime } from '../../lib/serverClock';
 import { ApiError } from '../../services/api/errors';
 import type { LocationProvider, Unsubscribe } from '../../services/device/types';
+import { deleteStoredCall, loadCall, storeCall } from './callStorage';
 import type { QueuedCall, SosRequest } from './types';
 
 const RETRY_INTERVAL_MS = 15_000;
@@ -31,15 +31,12 @@ export class SosQueue {
   private isRunning = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
-  private readonly storageKey: string;
 
   constructor(
-    userId: string,
+    private readonly userId: string,
     private readonly location: LocationProvider,
     private readonly sendRequest: (request: SosRequest) => Promise<void>,
-  ) {
-    this.storageKey = `sosQueue.${userId}`;
-  }
+  ) {}
 
   getSnapshot = (): QueuedCall | null | undefined => this.call;
 
@@ -50,8 +47,7 @@ export class SosQueue {
 
   async startSending(): Promise<void> {
     this.isRunning = true;
-    const json = await AsyncStorage.getItem(this.storageKey).catch(console.warn);
-    this.setCall(json ? buildQueuedCall(JSON.parse(json)) : null);
+    this.setCall(await loadCall(this.userId));
     await this.sendCall();
   }
 
@@ -63,9 +59,14 @@ export class SosQueue {
 
   async enqueueCall(vehicleId: string | undefined): Promise<void> {
     if (this.call) return;
-    const request = { clientRef: randomUUID(), triggeredAt: getServerTimestamp(), vehicleId };
-    this.setCall(buildQueuedCall(request));
-    await this.storeRequest(request);
+    const call: QueuedCall = {
+      request: { clientRef: randomUUID(), triggeredAt: getServerTimestamp(), vehicleId },
+      state: 'sending',
+      hasFailed: false,
+      nextAttemptAt: getServerTime(),
+    };
+    this.setCall(call);
+    await storeCall(this.userId, call);
     await this.sendCall();
   }
 
@@ -73,7 +74,7 @@ export class SosQueue {
     if (this.call?.request.clientRef !== clientRef) return;
     clearTimeout(this.retryTimer);
     this.setCall(null);
-    AsyncStorage.removeItem(this.storageKey).catch(console.warn);
+    void deleteStoredCall(this.userId);
   }
 
   /** Makes one attempt now and schedules the next. */
@@ -96,32 +97,34 @@ export class SosQueue {
     }
   }
 
-  /** Resolves to null if the call was removed, or the queue stopped, during the lookup. */
+  /** Resolves to null if the call is no longer active after the lookup. */
   private async refreshPosition(clientRef: string): Promise<SosRequest | null> {
     const coordinates = await this.location.getCurrentCoordinates(LOCATION_TIMEOUT_MS);
-    if (!this.isRunning || this.call?.request.clientRef !== clientRef) return null;
-    if (!coordinates) return this.call.request;
-    const request = { ...this.call.request, ...coordinates, positionTs: getServerTimestamp() };
+    const call = this.findActiveCall(clientRef);
+    if (!call) return null;
+    if (!coordinates) return call.request;
+    const request = { ...call.request, ...coordinates, positionTs: getServerTimestamp() };
     this.updateCall(clientRef, { request });
-    void this.storeRequest(request);
     return request;
   }
 
-  /** A storage failure, such as a full disk, must not prevent the call. */
-  private async storeRequest(request: SosRequest): Promise<void> {
-    await AsyncStorage.setItem(this.storageKey, JSON.stringify(request)).catch(console.warn);
+  /** Null once the call is removed or refused or the queue has stopped, which ends its attempts. */
+  private findActiveCall(clientRef: string): QueuedCall | null {
+    const { call, isRunning } = this;
+    const isActive = isRunning && call?.request.clientRef === clientRef && call.state !== 'refused';
+    return isActive ? call : null;
   }
 
   private updateCall(clientRef: string, changes: Partial<QueuedCall>): void {
-    if (this.call?.request.clientRef === clientRef) this.setCall({ ...this.call, ...changes });
+    const call = this.findActiveCall(clientRef);
+    if (!call) return;
+    const updatedCall = { ...call, ...changes };
+    void storeCall(this.userId, updatedCall);
+    this.setCall(updatedCall);
   }
 
   private setCall(call: QueuedCall | null): void {
     this.call = call;
     this.listeners.forEach((listener) => listener());
   }
-}
-
-function buildQueuedCall(request: SosRequest): QueuedCall {
-  return { request, state: 'sending', hasFailed: false, nextAttemptAt: getServerTime() };
 }

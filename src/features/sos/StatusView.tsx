@@ -19,6 +19,7 @@ interface StatusAppearance {
 const appearances: Record<CallStatus, StatusAppearance> = {
   sending: { icon: 'radio-outline', color: 'inversePrimary', isUrgent: false },
   queued: { icon: 'cloud-offline', color: 'inverseWarning', isUrgent: true },
+  unconfirmed: { icon: 'sync', color: 'inverseWarning', isUrgent: true },
   refused: { icon: 'warning', color: 'inverseError', isUrgent: true },
   noAdmin: { icon: 'warning', color: 'inverseError', isUrgent: true },
   sent: { icon: 'paper-plane', color: 'inversePrimary', isUrgent: false },

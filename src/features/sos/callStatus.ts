@@ -3,11 +3,12 @@ import type { QueuedCall, SosCall } from './types';
 const RESPONSE_TIMEOUT_MS = 60_000;
 
 export type CallStatus =
-  'sending' | 'queued' | 'refused' | 'noAdmin' | 'unanswered' | SosCall['state'];
+  'sending' | 'queued' | 'unconfirmed' | 'refused' | 'noAdmin' | 'unanswered' | SosCall['state'];
 
 export function getQueuedCallStatus(call: QueuedCall, isOnline: boolean): CallStatus {
   if (call.state === 'refused') return 'refused';
-  return isOnline && !call.hasFailed ? 'sending' : 'queued';
+  if (!isOnline) return 'queued';
+  return call.hasFailed ? 'unconfirmed' : 'sending';
 }
 
 export function getSentCallStatus(call: SosCall, now: number): CallStatus {

@@ -12,6 +12,12 @@ import type { SosCall, SosRequest } from './types';
 
 const LOCATION_CHECK_TIMEOUT_MS = 15_000;
 const LOCATION_CHECK_INTERVAL_MS = 30_000;
+const FAILED_QUERY_RETRY_INTERVAL_MS = 5_000;
+
+/** A `refetchInterval`. The socket reports a change only once, so a failed refetch would lose it. */
+export function getRetryInterval({ state }: { state: { error: Error | null } }): number | false {
+  return state.error ? FAILED_QUERY_RETRY_INTERVAL_MS : false;
+}
 
 /**
  * False if location services are off or have no signal. The check also fills the system's cache of
@@ -47,6 +53,7 @@ export function useLatestCall(): UseQueryResult<SosCall | null> {
       const page = await unwrapData(api.GET('/sos-calls', { params, signal }));
       return page.items[0] ?? null;
     },
+    refetchInterval: getRetryInterval,
     enabled: role === 'driver',
   });
 }

@@ -15,6 +15,7 @@ import { useCurrentUser } from '../../context/authentication';
 import { queryKeys } from '../../lib/queryKeys';
 import { cursorOptions, fetchAllPages, flattenPages, unwrapData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { getRetryInterval } from '../sos/queries';
 import type { SosCall } from '../sos/types';
 
 function isWaiting(call: SosCall): boolean {
@@ -44,6 +45,7 @@ export function useOpenCalls(): UseQueryResult<SosCall[]> {
         unwrapData(api.GET('/sos-calls', { params: { query: { state: 'open', cursor } }, signal })),
       ),
     select: sortByUrgency,
+    refetchInterval: getRetryInterval,
     enabled: role === 'admin',
   });
 }

@@ -41,6 +41,10 @@ export const sos = {
       title: 'SOS queued',
       message: 'No connection, so it hasn’t been sent yet.\nIf you’re in danger, call now.',
     },
+    unconfirmed: {
+      title: 'SOS queued',
+      message: 'It may not have got through yet.\nIf you’re in danger, call now.',
+    },
     refused: {
       title: 'Nobody was alerted',
       message: 'Your SOS wasn’t accepted.\nIf you’re in danger, call now.',
@@ -95,6 +99,10 @@ export const sos = {
       'Sweepline stops trying to send it. If it already got through, it shows as sent once you’re back online.',
     confirm: 'Stop sending',
     keep: 'Keep trying',
+  },
+  signedOut: {
+    title: 'Your SOS hasn’t been sent',
+    message: 'Sign in again to send it. If you’re in danger, call now.',
   },
   sendAnother: 'Send another SOS',
   openCall: { title: 'Your last SOS is still open', action: 'View' },

@@ -1,6 +1,10 @@
 export const sosDesk = {
   title: 'SOS desk',
   offline: 'New calls won’t appear, and you can’t respond, until you reconnect.',
+  refetchFailed: {
+    title: 'Couldn’t check for new calls',
+    message: 'Sweepline keeps trying.',
+  },
   openCount_one: '{{count}} open call',
   openCount_other: '{{count}} open calls',
   filters: { open: 'Open', openWithCount: 'Open {{count}}', resolved: 'Resolved' },

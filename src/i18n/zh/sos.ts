@@ -44,6 +44,10 @@ export const sos: Translation<typeof english> = {
       title: '求救等待发送',
       message: '没有连接，求救尚未发出。\n如有危险，请立即拨打紧急电话。',
     },
+    unconfirmed: {
+      title: '求救等待发送',
+      message: '求救可能还没有送达。\n如有危险，请立即拨打紧急电话。',
+    },
     refused: {
       title: '未通知到任何人',
       message: '指挥中心无法受理你的求救。\n如有危险，请立即拨打紧急电话。',
@@ -96,6 +100,10 @@ export const sos: Translation<typeof english> = {
     message: 'Sweepline 将停止发送。如果求救已经送达，恢复连接后会显示为已发出。',
     confirm: '停止发送',
     keep: '继续尝试',
+  },
+  signedOut: {
+    title: '你的求救尚未发出',
+    message: '重新登录后才会发送。如有危险，请立即拨打紧急电话。',
   },
   sendAnother: '再次求救',
   openCall: { title: '上一次求救尚未结束', action: '查看' },

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const sosDesk: Translation<typeof english> = {
   title: '求救台',
   offline: '恢复连接前无法收到新的求救，也无法响应。',
+  refetchFailed: { title: '无法获取最新求救', message: 'Sweepline 会继续尝试。' },
   openCount_other: '{{count}} 条求救未解决',
   filters: { open: '未解决', openWithCount: '未解决 {{count}}', resolved: '已解决' },
   noOpenCalls: {

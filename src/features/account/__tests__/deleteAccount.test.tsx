@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildQueuedCall } from '../../../../test/factories/sosCalls';
+import { buildUser } from '../../../../test/factories/users';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { mockRoute, mockRouteError } from '../../../../test/server';
 import { TOKEN } from '../../../../test/session';
 import { DeleteAccountScreen } from '../../../screens/DeleteAccountScreen';
 import { storageKeys } from '../../../services/storageKeys';
+import { loadAllCalls, storeCall } from '../../sos/callStorage';
 
 async function openConfirmation() {
   const view = await renderScreen('DeleteAccount', DeleteAccountScreen);
@@ -32,6 +35,17 @@ it('removes the stored token after the deletion', async () => {
 
   await screen.findByText('Your account has been deleted');
   expect(await services.tokenStore.getItem(storageKeys.token)).toBeNull();
+});
+
+it('removes a queued SOS call from the device after the deletion', async () => {
+  await storeCall(buildUser().id, buildQueuedCall());
+  mockRoute('delete', '/me');
+  await openConfirmation();
+
+  await pressButton('Delete permanently');
+
+  await screen.findByText('Your account has been deleted');
+  expect(await loadAllCalls()).toEqual([]);
 });
 
 it('sends no request if the user keeps the account', async () => {

@@ -46,6 +46,12 @@ it('tells the driver to keep the app open while the call is queued', async () =>
   expect(screen.getByText(/^Keep Sweepline open/)).toBeOnTheScreen();
 });
 
+it('reports a server error as an unconfirmed call, not as a missing connection', async () => {
+  await queueCall();
+
+  expect(screen.getByText(/^It may not have got through yet/)).toBeOnTheScreen();
+});
+
 it('offers the emergency number while the call is queued', async () => {
   const { services } = await queueCall();
 

@@ -12,6 +12,7 @@ import type { SosRequest } from '../types';
 jest.mock('expo-location');
 
 const NETWORK_ERROR = new ApiError(0, { code: 'network', message: 'No response' });
+const REFUSAL = new ApiError(403, { code: 'forbidden', message: 'role=family is not allowed' });
 
 async function startQueue({
   userId = 'driver-1',
@@ -197,4 +198,35 @@ it.each([
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(sendRequest).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('does not resend a refused call after a restart', async () => {
+  const { queue } = await startQueue({ error: REFUSAL });
+  await queue.enqueueCall('vehicle-1');
+  queue.stopSending();
+
+  const { sendRequest } = await startQueue();
+
+  expect(sendRequest).not.toHaveBeenCalled();
+});
+
+it('keeps a call refused when an earlier attempt fails afterwards', async () => {
+  const { queue, sendRequest } = await startQueue({ error: REFUSAL });
+  sendRequest.mockImplementationOnce(
+    () => new Promise((_resolve, reject) => setTimeout(reject, 18_000, NETWORK_ERROR)),
+  );
+
+  void queue.enqueueCall('vehicle-1');
+  await jest.advanceTimersByTimeAsync(18_000);
+
+  expect(queue.getSnapshot()?.state).toBe('refused');
+});
+
+it('starts empty when the stored call is not valid JSON', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await AsyncStorage.setItem('sosQueue.driver-1', '{"request":');
+
+  const { queue } = await startQueue();
+
+  expect(queue.getSnapshot()).toBeNull();
 });

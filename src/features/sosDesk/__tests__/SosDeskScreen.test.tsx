@@ -220,3 +220,24 @@ it('loads the calls on retry after an error', async () => {
 
   expect(await screen.findByText('1 open call')).toBeOnTheScreen();
 });
+
+describe('after a failed refetch', () => {
+  beforeEach(async () => {
+    await renderDesk([buildReceivedSosCall()]);
+    mockRouteError('get', '/sos-calls', 500, 'internal_error');
+    await sendServerMessage({ type: 'changed', topic: 'sosCalls' });
+    await advanceTime(2_000);
+  });
+
+  it('warns that the list may lack new calls', async () => {
+    expect(await screen.findByText('Couldn’t check for new calls')).toBeOnTheScreen();
+  });
+
+  it('retries without another socket message', async () => {
+    mockCalls([buildSosCall()]);
+
+    await advanceTime(5_000);
+
+    expect(await screen.findByText('Waiting for a response')).toBeOnTheScreen();
+  });
+});
