@@ -1,13 +1,8 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
 
-/** Zero-width and text direction characters, which contact apps put around copied values. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+import { normalizeTypedText } from '../../lib/typedText';
 
-/** Converts the full-width characters of a Chinese keyboard, and removes invisible ones. */
-export function normalizeTypedText(text: string): string {
-  return text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/。/g, '.').trim();
-}
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
 export function isEmail(identifier: string): boolean {
   return identifier.includes('@');

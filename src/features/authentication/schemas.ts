@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { i18n } from '../../i18n';
 import { countCharacters } from '../../lib/formatText';
 import { buildTextSchema } from '../../lib/textSchema';
+import { normalizeTypedText } from '../../lib/typedText';
 import constraints from '../../services/api/constraints.json';
-import { normalizeTypedText, parseIdentifier } from './identifiers';
+import { parseIdentifier } from './identifiers';
 
 const t = i18n.getFixedT(null, 'authentication', 'validation');
 

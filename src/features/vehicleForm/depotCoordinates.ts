@@ -1,4 +1,5 @@
 import type { Depot } from '../../lib/routes';
+import { normalizeTypedText } from '../../lib/typedText';
 import constraints from '../../services/api/constraints.json';
 
 const { depotLat: latLimits, depotLng: lngLimits } = constraints.VehicleCreate;
@@ -10,7 +11,7 @@ const COORDINATES_PATTERN = new RegExp(
 
 /** Parses decimal degrees as map apps copy them: "41.88, -87.65" or "41.88° N, 87.65° W". */
 export function parseCoordinates(text: string): Depot | null {
-  const normalizedText = text.normalize('NFKC').replace(/[−–]/g, '-').trim().toUpperCase();
+  const normalizedText = normalizeTypedText(text).replace(/[−–]/g, '-').toUpperCase();
   const match = COORDINATES_PATTERN.exec(normalizedText);
   if (!match) return null;
   const [, latText, latHemisphere, lngText, lngHemisphere] = match;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../i18n';
 import { countCharacters } from '../../lib/formatText';
+import { normalizeTypedText } from '../../lib/typedText';
 import constraints from '../../services/api/constraints.json';
 import type { Schemas } from '../../services/api/types';
 import type { VehicleDetail, VehicleType } from '../vehicles/types';
@@ -12,7 +13,7 @@ const t = i18n.getFixedT(null, 'vehicleForm');
 
 /** Converts full-width characters and collapses spaces, as the server does before it validates. */
 function normalizeInput(text: string): string {
-  return text.normalize('NFKC').trim().replace(/\s+/g, ' ');
+  return normalizeTypedText(text).replace(/\s+/g, ' ');
 }
 
 function isInRange(value: number, minimum: number, maximum: number): boolean {

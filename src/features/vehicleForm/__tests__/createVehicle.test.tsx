@@ -65,6 +65,15 @@ it('normalizes a plate typed in lower case with full-width characters', async ()
   expect(createRequests[0]?.body).toMatchObject({ plate: 'SW-4821' });
 });
 
+it('removes invisible characters from a pasted terminal ID', async () => {
+  const { createRequests } = await renderFilledCreateForm();
+  fireEvent.changeText(screen.getByLabelText('Terminal ID'), '\u202a013800482100\u202c');
+
+  await saveVehicle();
+
+  expect(createRequests[0]?.body).toMatchObject({ terminalId: '013800482100' });
+});
+
 it('sends the selected type, voltage, driver and geofence', async () => {
   const { createRequests } = await renderFilledCreateForm();
   fireEvent.press(screen.getByRole('radio', { name: /Tanker/ }));

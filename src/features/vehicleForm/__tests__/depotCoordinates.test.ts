@@ -7,6 +7,7 @@ it.each([
   '41.8857° N, 87.6522° W',
   '41.8857n 87.6522w',
   '４１．８８５７，−87.6522',
+  '\u202a41.8857, -87.6522\u202c',
 ])('parses "%s"', (text) => {
   expect(parseCoordinates(text)).toEqual({ lat: 41.8857, lng: -87.6522 });
 });
