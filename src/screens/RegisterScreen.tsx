@@ -85,6 +85,11 @@ export function RegisterScreen(): ReactNode {
             title={t('register.familyTitle')}
             subtitle={t('register.familyMessage')}
           />
+          <Row
+            icon="shield-checkmark-outline"
+            title={t('register.staffTitle')}
+            subtitle={t('register.staffMessage')}
+          />
         </RowGroup>
       </FormContent>
       {discardPrompt}

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, Text, type SheetOption } from '../../components/ui';
+import { OptionSheet, type SheetOption } from '../../components/ui';
 import { useEditRowProps } from '../../components/useEditRowProps';
-import { useServices } from '../../context/services';
+import { usePhoneCall } from '../../components/usePhoneCall';
 import { formatPhone } from '../../lib/formatPhone';
 import type { Driver } from './queries';
 
-type DriverAction = 'call' | 'openVehicle' | 'remove';
+type DriverAction = 'call' | 'openVehicle' | 'assignVehicle' | 'remove';
 
 interface DriverMenuProps {
   driver: Driver;
@@ -20,7 +20,7 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
   const { name, phone, vehicleId, vehiclePlate: plate } = driver;
   const { t } = useTranslation('drivers');
   const navigation = useNavigation();
-  const { urlOpener } = useServices();
+  const callPhone = usePhoneCall();
   const editRowProps = useEditRowProps();
 
   const options: SheetOption<DriverAction>[] = [];
@@ -30,6 +30,9 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
   }
   if (plate) {
     options.push({ value: 'openVehicle', title: t('openVehicle', { plate }), icon: 'truck' });
+  } else {
+    const subtitle = t('assignmentHint');
+    options.push({ value: 'assignVehicle', title: t('assignVehicle'), subtitle, icon: 'truck' });
   }
   options.push({
     value: 'remove',
@@ -40,8 +43,11 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
   });
 
   function selectAction(action: DriverAction): void {
-    if (action === 'call') void urlOpener.openUrl(`tel:${phone}`);
+    if (action === 'call' && phone) callPhone(phone);
     if (action === 'openVehicle' && vehicleId) navigation.navigate('VehicleFile', { vehicleId });
+    if (action === 'assignVehicle') {
+      navigation.navigate('Tabs', { screen: 'Vehicles' }, { pop: true });
+    }
     if (action === 'remove') onRemove();
   }
 
@@ -49,7 +55,6 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
     <OptionSheet
       isVisible
       title={name}
-      header={plate ? undefined : <Text color="textSecondary">{t('assignmentHint')}</Text>}
       options={options}
       onSelect={selectAction}
       onClose={onClose}

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 6 },
   textLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   channelName: { flexGrow: 1 },
-  counts: { flexDirection: 'row', gap: spacing.sm },
+  counts: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.sm },
 });

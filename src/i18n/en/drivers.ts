@@ -11,7 +11,8 @@ export const drivers = {
   },
   call: 'Call',
   openVehicle: 'Open {{plate}}',
-  assignmentHint: 'To assign a vehicle, edit it and choose this driver.',
+  assignVehicle: 'Assign a vehicle',
+  assignmentHint: 'Edit a vehicle and choose this driver',
   removal: {
     action: 'Remove driver',
     title: 'Remove {{name}}?',

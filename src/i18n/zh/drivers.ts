@@ -14,7 +14,8 @@ export const drivers: Translation<typeof english> = {
   },
   call: '拨打电话',
   openVehicle: '查看 {{plate}}',
-  assignmentHint: '如需分配车辆，请编辑该车辆并选择这位驾驶员。',
+  assignVehicle: '分配车辆',
+  assignmentHint: '编辑车辆并选择这位驾驶员',
   removal: {
     action: '移除驾驶员',
     title: '移除 {{name}}？',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const notices: Translation<typeof english> = {
   title: '公告',
   unreadCount: '{{count}} 条未读',
-  allRead: '已全部读完',
+  allRead: '没有未读公告',
   unread: '未读',
   allCompanies: '所有公司',
   empty: {
@@ -26,7 +26,7 @@ export const notices: Translation<typeof english> = {
     delivered: '已送达',
     failed: '{{count}} 条失败',
     noRecipients: '没有接收人',
-    failureExplanation: '失败的消息已多次尝试，不会再次发送。',
+    failureExplanation: '失败的消息已重试多次，不会再发送。',
   },
   compose: {
     title: '新公告',
@@ -42,7 +42,7 @@ export const notices: Translation<typeof english> = {
     channels: '发送方式',
     channelRequired: '请至少选择一种发送方式',
     channelUnavailable: '服务器尚未开通',
-    review: '确认并发送',
+    review: '核对并发送',
     confirmTitle: '发送这条公告？',
     confirmMessage: '“{{title}}”将发送给{{audience}}，发送后无法修改或撤回。',
     confirm: '发送公告',

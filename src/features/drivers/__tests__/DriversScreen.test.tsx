@@ -68,6 +68,23 @@ it('opens the dialer with the phone number of the driver', async () => {
   await waitFor(() => expect(services.urlOpener.openedUrls).toEqual(['tel:+13125550102']));
 });
 
+it('copies the phone number on a device that cannot call', async () => {
+  const { services } = await renderDrivers([buildDriver()]);
+  services.urlOpener.canOpenUrls = false;
+
+  await selectAction(/Call/);
+
+  await waitFor(() => expect(services.clipboard.copyText).toHaveBeenCalledWith('+13125550102'));
+});
+
+it('opens the vehicle list for a driver who has no vehicle', async () => {
+  const { navigation } = await renderDrivers([buildUnassignedDriver({ name: 'Luis Ortega' })]);
+
+  await selectAction(/Assign a vehicle/);
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.params).toEqual({ screen: 'Vehicles' }));
+});
+
 it('opens the file of the assigned vehicle', async () => {
   const { navigation } = await renderDrivers([buildDriver()]);
 
