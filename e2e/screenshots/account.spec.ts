@@ -55,12 +55,21 @@ test('profile', async ({ app, page, backend }) => {
   await app.captureScreen('account/profile-discard');
 });
 
-test('password change', async ({ app, backend }) => {
+test('password change', async ({ app, page, backend }) => {
   await app.launch(await backend.createUser({ role: 'family' }));
   await app.openTab('Me');
   await app.getButton('Change password').click();
   await app.getButton('Save password').waitFor();
   await app.captureVariants('account/change-password');
+
+  await page.getByLabel('Current password').fill('wrong password');
+  await page.getByLabel('New password').fill('another password');
+  await app.getButton('Save password').click();
+  await app.getText('That password isn’t right').waitFor();
+  await app.captureScreen('account/change-password-refused');
+
+  await app.setOnline(false);
+  await app.captureScreen('account/change-password-offline');
 });
 
 test('account deletion', async ({ app, page, backend }) => {
@@ -78,4 +87,7 @@ test('account deletion', async ({ app, page, backend }) => {
   await app.getButton('Delete permanently').click();
   await app.getText('That password isn’t right').waitFor();
   await app.captureScreen('account/delete-refused');
+
+  await app.setOnline(false);
+  await app.captureScreen('account/delete-offline');
 });

@@ -111,4 +111,23 @@ test('notice compose', async ({ app, page, backend }) => {
   await app.getButton('Review and send').click();
   await app.getButton('Send notice').click({ trial: true });
   await app.captureVariants('notices/compose-confirmation');
+  await app.getButton('Keep editing').click();
+
+  await app.setOnline(false);
+  await app.getText('Reconnect to make changes.').waitFor();
+  await app.captureScreen('notices/compose-offline');
+});
+
+test('notice compose states', async ({ app, page, backend }) => {
+  await app.network.failRequests('/notices/reach');
+  await app.launch(await backend.createAdmin());
+  await app.openTab('Notices');
+  await app.getButton('New notice').click();
+  await app.getButton('Try again').waitFor();
+  await app.captureScreen('notices/compose-error');
+
+  await app.network.holdRequests('/notices/reach');
+  await app.getButton('Try again').click();
+  await page.getByRole('progressbar').waitFor();
+  await app.captureScreen('notices/compose-loading');
 });

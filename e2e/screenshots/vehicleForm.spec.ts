@@ -117,3 +117,32 @@ test('loading and error', async ({ app, backend }) => {
   await app.getButton('Try again').click();
   await app.captureScreen('vehicleForm/loading');
 });
+
+test('pickers of a new company', async ({ app, backend, page }) => {
+  await app.network.holdRequests('/drivers');
+  const stopFailing = await app.network.failRequests('/geofences');
+  await app.launch(await backend.createAdmin());
+  await app.getButton('Add vehicle').click();
+
+  await captureSheet(app, /^Driver/, 'picker-loading');
+  await page.getByRole('radio', { name: 'No driver' }).click();
+  await captureSheet(app, /^Allowed area/, 'picker-error');
+  await stopFailing();
+  await app.getButton('Try again').click();
+  await app.getButton('Draw an area').waitFor();
+  await app.captureScreen('vehicleForm/picker-empty');
+});
+
+test('vehicle without a terminal', async ({ app, backend }) => {
+  const admin = await backend.createAdmin();
+  const { id, plate } = await backend.createVehicle(admin);
+  await backend.createClient(admin).PATCH('/vehicles/{vehicle_id}', {
+    params: { path: { vehicle_id: id } },
+    body: { terminalId: null },
+  });
+  await app.launch(admin);
+  await app.openVehicleFile(plate);
+  await app.getButton('Edit').click();
+  await app.getText(/^No tracker is fitted/).waitFor();
+  await app.captureScreen('vehicleForm/no-terminal');
+});
