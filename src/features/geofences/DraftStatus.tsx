@@ -16,7 +16,7 @@ interface DraftStatusProps {
 /** Describes the polygon that is being drawn, and the next step. */
 export function DraftStatus({ vertices, hasIntersection }: DraftStatusProps): ReactNode {
   const { t } = useTranslation('geofences', { keyPrefix: 'editor' });
-  const cornerCount = t('cornerCount', { count: vertices.length });
+  const vertexCountText = t('cornerCount', { count: vertices.length });
   useAnnouncement(hasIntersection ? t('selfIntersecting') : undefined);
 
   if (hasIntersection) {
@@ -33,7 +33,7 @@ export function DraftStatus({ vertices, hasIntersection }: DraftStatusProps): Re
     return (
       <EditorSummary
         icon="scan-outline"
-        title={vertices.length === 0 ? t('start') : cornerCount}
+        title={vertices.length === 0 ? t('start') : vertexCountText}
         message={t('startHint', { count: MIN_VERTEX_COUNT })}
       />
     );
@@ -42,7 +42,7 @@ export function DraftStatus({ vertices, hasIntersection }: DraftStatusProps): Re
   return (
     <EditorSummary
       icon="scan-outline"
-      title={joinDetails(cornerCount, describePerimeter(vertices))}
+      title={joinDetails(vertexCountText, describePerimeter(vertices))}
       message={isAtLimit ? t('cornerLimit', { count: MAX_VERTEX_COUNT }) : t('editHint')}
     />
   );

@@ -87,7 +87,6 @@ export function GeofenceEditor({ geofence, center, onSaved }: GeofenceEditorProp
           onPress={draft.clearVertices}
         />
         <View style={styles.submit}>
-          {' '}
           <SubmitButton
             label={geofence ? t('save') : t('common:continue')}
             isDisabled={!hasChanges || !isValid}

@@ -35,7 +35,7 @@ export function LocateButton({ onLocate }: { onLocate: (center: Coordinate) => v
 
   function confirmPrompt(): void {
     setPrompt(null);
-    if (prompt === 'blocked') void urlOpener.openSettings();
+    if (prompt === 'blocked') urlOpener.openSettings().catch(showErrorToast);
     else locatePhone({ canPrompt: true });
   }
 

@@ -99,10 +99,17 @@ it('undoes the last added vertex', async () => {
   expect(getMapProps().handles).toEqual([SOUTH_WEST]);
 });
 
+it('clears the polygon', async () => {
+  await renderEditor(SAVED_GEOFENCE_PARAMS);
+
+  await pressButton('Start over');
+
+  expect(getMapProps().handles).toEqual([]);
+});
+
 it('undoes clearing the polygon', async () => {
   await renderEditor(SAVED_GEOFENCE_PARAMS);
   await pressButton('Start over');
-  expect(getMapProps().handles).toEqual([]);
 
   await pressButton('Undo');
 
