@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Position } from '../src/features/tracking/trail';
-import type { VehicleDetail, VehicleStatusUpdate } from '../src/features/vehicles/types';
+import type { VehicleDetail } from '../src/features/vehicles/types';
 import { TrackingScreen } from '../src/screens/TrackingScreen';
 import { buildTrackResponse } from './factories/tracking';
 import { buildUser } from './factories/users';
-import { buildStatusUpdate } from './factories/vehicles';
 import type { FakeServices } from './fakes/services';
 import { renderScreen } from './render';
 import { mockRoute } from './server';
-import { sendServerMessage } from './socket';
 
 export const TRACK_PATH = '/vehicles/:id/track';
 
@@ -31,13 +29,4 @@ export async function renderLiveTracking(services?: FakeServices) {
   const result = await renderTracking(services);
   await screen.findByRole('button', { name: 'Navigate to vehicle' });
   return result;
-}
-
-export function sendStatusUpdate(overrides: Partial<VehicleStatusUpdate>) {
-  const updates = [buildStatusUpdate(overrides)];
-  return sendServerMessage({
-    type: 'vehicleUpdates',
-    serverTime: new Date().toISOString(),
-    updates,
-  });
 }

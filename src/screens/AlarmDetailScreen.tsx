@@ -14,6 +14,7 @@ import {
 import { AlarmMap } from '../features/alarms/AlarmMap';
 import { AlarmPanel } from '../features/alarms/AlarmPanel';
 import { useAlarm, useListedAlarm } from '../features/alarms/queries';
+import { useMarkSingleAlarmRead } from '../features/alarms/useMarkAlarmsRead';
 import type { StackScreenProps } from '../lib/routes';
 import { isNotFoundError } from '../services/api/errors';
 import { radii, sizes } from '../theme';
@@ -26,6 +27,8 @@ export function AlarmDetailScreen({
   const detailQuery = useAlarm(route.params.alarmId);
   const listedAlarm = useListedAlarm(route.params.alarmId);
   const { data: alarm = listedAlarm, error, refetch } = detailQuery;
+  // A cached alarm may have been read since.
+  useMarkSingleAlarmRead(detailQuery.isFetching || error ? undefined : alarm);
 
   if (alarm && !isNotFoundError(error)) {
     return (

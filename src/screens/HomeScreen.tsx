@@ -8,8 +8,8 @@ import { useMeasuredHeight } from '../components/map/useMeasuredHeight';
 import { Banner, LoadError, Screen, Skeleton, SkeletonGroup } from '../components/ui';
 import { CenteredCard } from '../features/home/CenteredCard';
 import { FleetMap } from '../features/home/FleetMap';
+import { FleetStatistics } from '../features/home/FleetStatistics';
 import { HomePanel } from '../features/home/HomePanel';
-import { StateFilter } from '../features/home/StateFilter';
 import { useFleetSelection } from '../features/home/useFleetSelection';
 import { useFocusedValue } from '../features/home/useFocusedValue';
 import { VehicleSheet } from '../features/home/VehicleSheet';
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
             </SkeletonGroup>
           )}
           {vehicles.length > 1 && (
-            <StateFilter
+            <FleetStatistics
               vehicles={vehicles}
               selectedState={stateFilter}
               onToggle={selection.toggleStateFilter}
@@ -55,7 +55,7 @@ export function HomeScreen(): ReactNode {
             style={floatingBannerStyle}
           />
         )}
-        {vehicles.length > 1 && shownVehicles.length === 0 && (
+        {vehicles.length > 0 && shownVehicles.length === 0 && !selectedVehicle && (
           <Banner
             tone="primary"
             icon="information-circle-outline"

@@ -8,7 +8,6 @@ import { TrackingView } from '../features/tracking/TrackingView';
 import { useTrack } from '../features/tracking/useTrack';
 import { VehicleUnavailable } from '../features/vehicles/VehicleUnavailable';
 import type { StackScreenProps } from '../lib/routes';
-import { isNotFoundError } from '../services/api/errors';
 
 export function TrackingScreen({ route }: StackScreenProps<'Tracking'>): ReactNode {
   const { vehicleId } = route.params;
@@ -22,7 +21,7 @@ function VehicleTracking({ vehicleId }: { vehicleId: string }): ReactNode {
   const isActive = useIsAppActive() && isFocused;
   const track = useTrack(vehicleId, isActive);
 
-  if (isNotFoundError(track.error)) {
+  if (track.isAccessLost) {
     return (
       <Screen title={t('title')}>
         <VehicleUnavailable />

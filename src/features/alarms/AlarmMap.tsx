@@ -25,10 +25,13 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
   const [isPanned, setIsPanned] = useState(false);
   const insets = useMemo(() => ({ top: headerHeight, bottom: radii.sheet }), [headerHeight]);
 
-  const sources = useMemo(() => {
-    const pin = buildPinSource('alarm', [{ coordinate: [lng, lat], image: 'alarm' }]);
-    return geofence ? [buildGeofenceSource(geofence.polygon, colors), pin] : [pin];
-  }, [colors, geofence, lat, lng]);
+  const sources = useMemo(
+    () => [
+      buildGeofenceSource(geofence?.polygon ?? [], colors),
+      buildPinSource('alarm', [{ coordinate: [lng, lat], image: 'alarm' }]),
+    ],
+    [colors, geofence, lat, lng],
+  );
 
   const camera = useMemo(() => {
     if (isPanned) return undefined;

@@ -38,6 +38,16 @@ export function useAlarmCounts({
   });
 }
 
+export function useUnreadAlarmCount(): UseQueryResult<number> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.alarms.unreadCount,
+    queryFn: ({ signal }) => unwrapData(api.GET('/alarms/unread-count', { signal })),
+    select: ({ count }) => count,
+    refetchOnMount: 'always',
+  });
+}
+
 export function useAlarm(alarmId: string): UseQueryResult<AlarmDetail> {
   const api = useApi();
   const params = { path: { alarm_id: alarmId } };

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useApi } from '../../context/api';
 import { queryKeys } from '../../lib/queryKeys';
+import { useUnreadAlarmCount } from './queries';
 import type { AlarmSummary } from './types';
 
 /**
@@ -32,4 +33,10 @@ export function useMarkAlarmsRead(alarms: AlarmSummary[], isEnabled: boolean): R
   }, [isEnabled, newestUnreadId]);
 
   return markedIds;
+}
+
+/** The server marks all alarms at once, so `alarm` is marked only if no other alarm is unread. */
+export function useMarkSingleAlarmRead(alarm: AlarmSummary | undefined): void {
+  const { data: unreadCount, isSuccess, isFetching } = useUnreadAlarmCount();
+  useMarkAlarmsRead(alarm ? [alarm] : [], isSuccess && !isFetching && unreadCount === 1);
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, IconButton, Panel, Text, Touchable } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
 import { createStyles, radii, sizes, spacing } from '../../theme';
-import { useUnreadAlarmCount } from '../alarms/useUnreadAlarmCount';
+import { useUnreadAlarmCount } from '../alarms/queries';
 
 /** The navy header of the Home screen. `children` follow the title and the officer's search. */
 export function HomePanel({
@@ -17,12 +17,12 @@ export function HomePanel({
   const styles = useStyles();
   const navigation = useNavigation();
   const { name, role, companyName } = useCurrentUser();
-  const unreadCount = useUnreadAlarmCount();
+  const unreadCount = useUnreadAlarmCount().data ?? 0;
 
   return (
     <Panel rings="corner">
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
+        <View style={styles.text}>
           <Text variant="label" color="inverseTextSecondary" numberOfLines={1}>
             {companyName ?? t(`common:roles.${role}`)}
           </Text>
@@ -53,7 +53,9 @@ export function HomePanel({
           }
         >
           <Icon name="search" color="textSecondary" />
-          <Text color="textSecondary">{t('plateSearch:placeholder')}</Text>
+          <Text color="textSecondary" style={styles.text}>
+            {t('plateSearch:placeholder')}
+          </Text>
         </Touchable>
       )}
       {children}
@@ -63,7 +65,7 @@ export function HomePanel({
 
 const useStyles = createStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  text: { flex: 1 },
   search: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Text } from '../../components/ui';
-import { capitalizeText, joinDetails } from '../../lib/formatText';
-import { formatRelativeTime } from '../../lib/formatTime';
+import { joinDetails } from '../../lib/formatText';
 import { useServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
+import { formatPositionAge } from '../vehicles/positionTime';
 import type { VehicleSummary } from '../vehicles/types';
 import { VehicleAddress } from '../vehicles/VehicleAddress';
 import { VehicleStateBadge } from '../vehicles/VehicleStateBadge';
@@ -15,13 +15,13 @@ import { VehicleTile } from '../vehicles/VehicleTile';
 
 /** Below this screen width, the three buttons fit on one line only when compact. */
 const FULL_SIZE_BUTTONS_WIDTH = 350;
-const CLOCK_INTERVAL_MS = 10_000;
+const CLOCK_INTERVAL_MS = 1_000;
 
-function PositionAge({ ts }: { ts: string }): ReactNode {
+function PositionAge({ position }: { position: { ts: string } }): ReactNode {
   const serverTime = useServerTime(CLOCK_INTERVAL_MS);
   return (
     <Text variant="label" color="textSecondary" isTabular>
-      {capitalizeText(formatRelativeTime(ts, serverTime))}
+      {formatPositionAge(position, serverTime)}
     </Text>
   );
 }
@@ -49,7 +49,7 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleSummary }): ReactNode
         </View>
       </View>
       <VehicleAddress vehicle={vehicle}>
-        {vehicle.position && <PositionAge ts={vehicle.position.ts} />}
+        {vehicle.position && <PositionAge position={vehicle.position} />}
       </VehicleAddress>
       <ButtonRow>
         <Button

@@ -4,30 +4,27 @@ import { StyleSheet, Text as NativeText, View } from 'react-native';
 
 import { Button, Card, Divider, Text, Touchable } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
-import { formatRelativeTime } from '../../lib/formatTime';
 import { sizes, spacing, useTheme } from '../../theme';
+import { usePositionTimeText } from '../vehicles/positionTime';
 import type { VehicleSummary } from '../vehicles/types';
+import { useOpenVehicle } from '../vehicles/useOpenVehicle';
 import { VehicleAddress } from '../vehicles/VehicleAddress';
 import { VehicleTile } from '../vehicles/VehicleTile';
 import { splitPlate } from './plateMatch';
-import { useOpenVehicle } from './useOpenVehicle';
 
 interface MatchCardProps {
   vehicle: VehicleSummary;
   /** The part of the plate to highlight. */
   plateKey: string;
-  serverTime: number;
 }
 
-export function MatchCard({ vehicle, plateKey, serverTime }: MatchCardProps): ReactNode {
+export function MatchCard({ vehicle, plateKey }: MatchCardProps): ReactNode {
   const { t } = useTranslation(['plateSearch', 'vehicles']);
   const { colors } = useTheme();
   const openVehicle = useOpenVehicle();
   const [before, match, after] = splitPlate(vehicle.plate, plateKey);
   // Non-breaking spaces make the time wrap as a whole on a narrow screen.
-  const updateTime =
-    vehicle.position &&
-    formatRelativeTime(vehicle.position.ts, serverTime).replaceAll(' ', '\u00A0');
+  const updateTime = usePositionTimeText(vehicle)?.replaceAll(' ', '\u00A0');
 
   return (
     <Card style={styles.card}>

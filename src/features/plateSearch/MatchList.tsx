@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { SectionHeader } from '../../components/ui';
-import { useServerTime } from '../../lib/serverClock';
 import type { VehicleSummary } from '../vehicles/types';
 import { MatchCard } from './MatchCard';
-import { MATCH_REFRESH_INTERVAL_MS } from './usePlateSearch';
 
 interface MatchListProps {
   title: string;
@@ -13,12 +11,11 @@ interface MatchListProps {
 }
 
 export function MatchList({ title, vehicles, plateKey }: MatchListProps): ReactNode {
-  const serverTime = useServerTime(MATCH_REFRESH_INTERVAL_MS);
   return (
     <>
       <SectionHeader title={title} />
       {vehicles.map((vehicle) => (
-        <MatchCard key={vehicle.id} vehicle={vehicle} plateKey={plateKey} serverTime={serverTime} />
+        <MatchCard key={vehicle.id} vehicle={vehicle} plateKey={plateKey} />
       ))}
     </>
   );

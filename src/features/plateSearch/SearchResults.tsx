@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, EmptyState, QueryView, SectionHeader } from '../../components/ui';
 import { spacing } from '../../theme';
 import { useFleet } from '../vehicles/queries';
+import { useOpenVehicle } from '../vehicles/useOpenVehicle';
 import { MatchList } from './MatchList';
 import { MatchListSkeleton } from './MatchListSkeleton';
-import { useOpenVehicle } from './useOpenVehicle';
 import { MAX_MATCH_COUNT, usePlateSearch } from './usePlateSearch';
 
 /** The matches for `plateKey`, followed by shortcuts to the recently tracked vehicles. */

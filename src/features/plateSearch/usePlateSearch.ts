@@ -6,17 +6,13 @@ import { useApi } from '../../context/api';
 import { useIsAppActive } from '../../context/appState';
 import { queryKeys } from '../../lib/queryKeys';
 import { unwrapData } from '../../services/api/client';
-import { buildPlateKey } from '../vehicles/plates';
+import { filterByPlate } from '../vehicles/filterVehicles';
 import type { VehicleSummary } from '../vehicles/types';
 
 export const MIN_SEARCH_LENGTH = 3;
 export const MAX_MATCH_COUNT = 20;
 /** The socket covers only tracked vehicles, so the matches are polled. */
 export const MATCH_REFRESH_INTERVAL_MS = 15_000;
-
-function filterByPlateKey(vehicles: VehicleSummary[], plateKey: string): VehicleSummary[] {
-  return vehicles.filter(({ plate }) => buildPlateKey(plate).includes(plateKey));
-}
 
 /** Searches on every keystroke. A newer `plateKey` cancels the request in flight. */
 export function usePlateSearch(plateKey: string): UseQueryResult<VehicleSummary[]> {
@@ -31,7 +27,7 @@ export function usePlateSearch(plateKey: string): UseQueryResult<VehicleSummary[
     },
     // The earlier results that still match stay on screen, so that typing does not flicker.
     placeholderData: (previousMatches = []) => {
-      const remainingMatches = filterByPlateKey(previousMatches, plateKey);
+      const remainingMatches = filterByPlate(previousMatches, plateKey);
       return remainingMatches.length > 0 ? remainingMatches : undefined;
     },
     enabled: isActive,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, StatisticsRow, type Statistic } from '../../components/ui';
-import { formatAge } from '../../lib/formatTime';
+import { formatPositionAge } from '../vehicles/positionTime';
 import { getCompassPoint } from './compass';
 import type { Position } from './trail';
 
@@ -21,7 +21,7 @@ export function PositionStatistics({
   isLive,
 }: PositionStatisticsProps): ReactNode {
   const { t } = useTranslation('tracking');
-  const { speedKmh, heading, ts } = position;
+  const { speedKmh, heading } = position;
   const valueColor = isLive ? 'inverseText' : 'inverseTextSecondary';
 
   const statistics: Statistic[] = [
@@ -42,7 +42,7 @@ export function PositionStatistics({
     },
     {
       label: t('lastUpdate'),
-      value: formatAge((serverTime - Date.parse(ts)) / 1000),
+      value: formatPositionAge(position, serverTime),
       flex: 1.3,
       ...(isLive ? { dotColor: 'inverseSuccess' } : { valueColor: 'inverseWarning' }),
     },

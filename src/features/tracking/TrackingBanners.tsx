@@ -5,7 +5,8 @@ import { ConnectivityBanner } from '../../components/ConnectivityBanner';
 import { floatingBannerStyle } from '../../components/map/floatingStyles';
 import { Banner } from '../../components/ui';
 import { useConnectivity } from '../../context/connectivity';
-import { formatAge, formatTimestamp } from '../../lib/formatTime';
+import { formatTimestamp } from '../../lib/formatTime';
+import { formatPositionAge } from '../vehicles/positionTime';
 import { isPositionStale } from '../vehicles/vehicleStates';
 import type { Track } from './useTrack';
 
@@ -40,7 +41,7 @@ export function TrackingBanners({
           title={t('stale.title')}
           message={t('stale.message', {
             time: formatTimestamp(position.ts, serverTime),
-            age: formatAge((serverTime - Date.parse(position.ts)) / 1000),
+            age: formatPositionAge(position, serverTime),
           })}
           style={floatingBannerStyle}
         />

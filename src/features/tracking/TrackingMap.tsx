@@ -36,10 +36,10 @@ export function TrackingMap(props: TrackingMapProps): ReactNode {
 
   const sources = useMemo(
     () => [
-      buildTrailSource(move.settledTrail, trailColor),
+      buildTrailSource(move.completedTrail, trailColor),
       buildOwnLocationSource(ownLocation.coordinates, theme.colors),
     ],
-    [move.settledTrail, trailColor, ownLocation.coordinates, theme],
+    [move.completedTrail, trailColor, ownLocation.coordinates, theme],
   );
   const markerLayers = useMemo(
     () => buildMarkerLayers({ image, theme, tailColor: trailColor, label: vehicle.plate }),

@@ -9,6 +9,7 @@ import { Panel } from '../../components/ui';
 import { useConnectivity } from '../../context/connectivity';
 import { useServices } from '../../context/services';
 import { useServerTime } from '../../lib/serverClock';
+import { useOpenVehicle } from '../vehicles/useOpenVehicle';
 import { DepotMap } from './DepotMap';
 import { getMotion } from './motion';
 import { NavigateButton } from './NavigateButton';
@@ -27,6 +28,7 @@ const CLOCK_INTERVAL_MS = 1000;
 export function TrackingView({ track, isActive }: { track: Track; isActive: boolean }): ReactNode {
   const { t } = useTranslation(['tracking', 'vehicles']);
   const navigation = useNavigation();
+  const openVehicle = useOpenVehicle();
   const { keepAwake } = useServices();
   const { isOnline } = useConnectivity();
   const serverTime = useServerTime(CLOCK_INTERVAL_MS);
@@ -67,8 +69,7 @@ export function TrackingView({ track, isActive }: { track: Track; isActive: bool
           titleAction={
             vehicle && {
               accessibilityLabel: t('openFile', { plate: vehicle.plate }),
-              onPress: () =>
-                navigation.navigate('VehicleFile', { vehicleId: vehicle.id }, { pop: true }),
+              onPress: () => openVehicle('VehicleFile', vehicle.id),
             }
           }
           onBack={navigation.goBack}

@@ -12,7 +12,7 @@ export interface MarkerMove extends Pick<
   'coordinate' | 'heading' | 'durationMs' | 'waypoints'
 > {
   /** The trail up to the start of the move. The marker's tail draws the rest as it travels. */
-  settledTrail: Coordinate[];
+  completedTrail: Coordinate[];
 }
 
 /** Describes the marker's move along `trail`, from the previously shown position to `position`. */
@@ -37,7 +37,7 @@ export function useMarkerMove(position: Position, trail: Position[]): MarkerMove
       heading,
       durationMs: startIndex < 0 ? 0 : Math.min(elapsedMs, MAX_MOVE_DURATION_MS),
       waypoints: coordinates.slice(Math.max(startIndex, 0), -1),
-      settledTrail: coordinates.slice(0, startIndex + 1),
+      completedTrail: coordinates.slice(0, startIndex + 1),
     };
   }, [move, trail]);
 }

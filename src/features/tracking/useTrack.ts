@@ -1,8 +1,10 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useServerMessage } from '../../context/socket';
-import { queryKeys } from '../../lib/queryKeys';
+import { isNotFoundError } from '../../services/api/errors';
+import { findCachedVehicle } from '../vehicles/findCachedVehicle';
+import { getPositionTime } from '../vehicles/positionTime';
 import type { VehicleDetail, VehicleStatusUpdate, VehicleSummary } from '../vehicles/types';
 import { extendTrail, isLater, type Position } from './trail';
 import { useTrackPoll } from './useTrackPoll';
@@ -13,6 +15,8 @@ export interface Track {
   /** Every position since the screen opened, oldest first. */
   trail: Position[];
   hasServerResponse: boolean;
+  /** True from a 404 response until a poll succeeds. */
+  isAccessLost: boolean;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -26,22 +30,10 @@ interface Report {
 
 /** Compares positions first, since a slow response can be sent later and still be older. */
 function isNewerReport(report: Report, other: Report): boolean {
-  const getPositionTime = ({ vehicle }: Report) =>
-    vehicle.position ? Date.parse(vehicle.position.ts) : 0;
   const differenceMs =
-    getPositionTime(report) - getPositionTime(other) ||
+    getPositionTime(report.vehicle) - getPositionTime(other.vehicle) ||
     Date.parse(report.serverTime) - Date.parse(other.serverTime);
   return differenceMs > 0;
-}
-
-function findCachedVehicle(
-  queryClient: QueryClient,
-  vehicleId: string,
-): VehicleSummary | undefined {
-  return queryClient
-    .getQueriesData<VehicleSummary | VehicleSummary[]>({ queryKey: queryKeys.vehicles.all })
-    .flatMap(([, data]) => data ?? [])
-    .find(({ id }) => id === vehicleId);
 }
 
 /**
@@ -53,6 +45,11 @@ export function useTrack(vehicleId: string, isActive: boolean): Track {
   const { data: poll, error, refetch } = useTrackPoll(vehicleId, isActive);
   const [cachedVehicle] = useState(() => findCachedVehicle(queryClient, vehicleId));
   const [socket, setSocket] = useState<Report>();
+
+  // A refetch clears `error`, which must not restore the cached position.
+  const [wasAccessLost, setWasAccessLost] = useState(false);
+  const isAccessLost = isNotFoundError(error) || (wasAccessLost && !poll);
+  if (isAccessLost !== wasAccessLost) setWasAccessLost(isAccessLost);
 
   useServerMessage('vehicleUpdates', ({ updates, serverTime }) => {
     const status = updates.find(({ id }) => id === vehicleId);
@@ -79,5 +76,6 @@ export function useTrack(vehicleId: string, isActive: boolean): Track {
     [poll?.positions, socket?.positions],
   );
 
-  return { vehicle, trail, hasServerResponse: Boolean(poll ?? socket), error, refetch };
+  const hasServerResponse = Boolean(poll ?? socket);
+  return { vehicle, trail, hasServerResponse, isAccessLost, error, refetch };
 }

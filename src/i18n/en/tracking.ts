@@ -2,7 +2,7 @@ export const tracking = {
   title: 'Live tracking',
   mapLabel: 'Map showing {{plate}} and its trail',
   depotMapLabel: 'Map showing the vehicle’s depot',
-  openFile: 'Open the file of {{plate}}',
+  openFile: 'Open the vehicle file for {{plate}}',
   recenter: 'Follow the vehicle',
   useHeadingUp: 'Turn the map with the vehicle',
   useNorthUp: 'Keep north at the top',

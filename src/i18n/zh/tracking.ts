@@ -9,7 +9,7 @@ export const tracking: Translation<typeof english> = {
   recenter: '跟随车辆',
   useHeadingUp: '车头朝上',
   useNorthUp: '正北朝上',
-  signal: { live: '实时', stale: '已过时', offline: '离线', none: '无信号', connecting: '连接中' },
+  signal: { live: '实时', stale: '未更新', offline: '离线', none: '无信号', connecting: '连接中' },
   stale: {
     title: '位置可能已过时',
     message: '最后更新：{{time}}（{{age}}）',
@@ -18,16 +18,16 @@ export const tracking: Translation<typeof english> = {
   savedPosition: '正在显示最后已知位置',
   lead: {
     road: {
-      heading: '正向{{direction}}行驶于',
-      moving: '正行驶于',
-      parked: '停放于',
+      heading: '正向{{direction}}行驶，位于',
+      moving: '行驶中，位于',
+      parked: '已停车，位于',
       lastSeen: '最后出现在',
     },
     area: {
-      heading: '正在此处附近向{{direction}}行驶',
-      moving: '正在此处附近行驶',
-      parked: '停放在此处附近',
-      lastSeen: '最后出现在此处附近',
+      heading: '正向{{direction}}行驶，靠近',
+      moving: '行驶中，靠近',
+      parked: '已停车，靠近',
+      lastSeen: '最后位置靠近',
     },
   },
   directions: {
@@ -50,7 +50,7 @@ export const tracking: Translation<typeof english> = {
     w: '西',
     nw: '西北',
   },
-  speedUnit: '公里/小时',
+  speedUnit: 'km/h',
   heading: '方向',
   lastUpdate: '最后更新',
   distance: {

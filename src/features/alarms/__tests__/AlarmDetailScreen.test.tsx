@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime, buildPastTimestamp, NOW } from '../../../../test/clock';
 import { buildAlarm } from '../../../../test/factories/alarms';
@@ -54,7 +54,7 @@ it('draws the geofence of a boundary alarm', async () => {
 
 it.each([
   ['Tracking', 'Track'],
-  ['VehicleFile', 'Open the file of CP-1094'],
+  ['VehicleFile', 'Open the vehicle file for CP-1094'],
 ])('opens the %s screen of the vehicle', async (expectedRoute, buttonName) => {
   const { navigation } = await renderAlarm();
 
@@ -108,6 +108,27 @@ it('shows a listed alarm whose detail cannot be loaded', async () => {
 
   await screen.findByRole('button', { name: 'Try again' });
   expect(screen.getByText('W Chicago Ave, River West')).toBeOnTheScreen();
+});
+
+describe('unread alarm', () => {
+  it('is marked as read if it is the only one', async () => {
+    mockRoute('get', '/alarms/unread-count', { count: 1 });
+    const requests = mockRoute('post', '/alarms/read');
+
+    await renderAlarm({ isUnread: true });
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  it('stays unread if another alarm is unread', async () => {
+    mockRoute('get', '/alarms/unread-count', { count: 2 });
+    const requests = mockRoute('post', '/alarms/read');
+
+    await renderAlarm({ isUnread: true });
+    await advanceTime(1_000);
+
+    expect(requests).toEqual([]);
+  });
 });
 
 describe('handling', () => {

@@ -8,8 +8,8 @@ import {
 } from '../../../../test/factories/vehicles';
 import { getMapFeatures, getMapProps, getMapSource } from '../../../../test/fakes/FakeMap';
 import { pressPin, renderHome } from '../../../../test/renderHome';
-import { sendStatusUpdate } from '../../../../test/renderTracking';
 import { mockServerOutage } from '../../../../test/server';
+import { sendStatusUpdate } from '../../../../test/socket';
 import { UPDATE_INTERVAL_MS } from '../../liveSync/CacheUpdater';
 
 const buildPositionAtLng = (lng: number) => buildPosition({ lat: 0, lng });
@@ -21,7 +21,7 @@ const TANKER = buildVehicle({
   state: 'alarm',
   position: buildPositionAtLng(3),
 });
-const SILENT = buildVehicle({ id: 'silent', plate: 'CP-1094', ...neverReportedStatus });
+const NEVER_REPORTED = buildVehicle({ id: 'compactor', plate: 'CP-1094', ...neverReportedStatus });
 
 const getPinIds = () => getMapFeatures('fleet').map(({ properties }) => properties?.id);
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
@@ -33,7 +33,7 @@ async function moveSweeper(lng: number) {
 
 describe('map', () => {
   it('draws a pin in its state for each vehicle that has a position', async () => {
-    await renderHome([SWEEPER, TANKER, SILENT]);
+    await renderHome([SWEEPER, TANKER, NEVER_REPORTED]);
 
     expect(getMapFeatures('fleet').map(({ properties }) => properties)).toMatchObject([
       { plate: 'SW-4821', image: 'moving', alarmCount: 0 },
@@ -47,7 +47,7 @@ describe('map', () => {
     expect(getMapSource('fleet').layers.filter(({ style }) => 'textField' in style)).toEqual([]);
   });
 
-  it('moves a pin on a socket update and leaves the camera alone', async () => {
+  it('moves a pin on a socket update and keeps the camera unchanged', async () => {
     await renderHome([SWEEPER, TANKER]);
     const { camera } = getMapProps();
 
@@ -113,7 +113,7 @@ describe('state filter', () => {
   });
 
   it('explains a filter that leaves the map empty', async () => {
-    await renderHome([SWEEPER, SILENT]);
+    await renderHome([SWEEPER, NEVER_REPORTED]);
 
     pressButton('Offline: 1');
 
@@ -180,6 +180,14 @@ describe('vehicle card', () => {
     pressPin('sweeper');
 
     expect(screen.getByRole('heading', { name: 'SW-4821' })).toBeOnTheScreen();
+  });
+
+  it('explains the empty map after the card of a vehicle without a position closes', async () => {
+    await renderHome([NEVER_REPORTED], 'driver');
+
+    act(() => getMapProps().onPress!([9, 9]));
+
+    expect(screen.getByText(/appear on the map with their first signal/)).toBeOnTheScreen();
   });
 
   it('moves to the only vehicle when its first position arrives', async () => {

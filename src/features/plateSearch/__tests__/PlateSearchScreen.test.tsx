@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test/clock';
 import { buildUser } from '../../../../test/factories/users';
 import { buildVehicle } from '../../../../test/factories/vehicles';
 import { renderScreen } from '../../../../test/render';
-import { sendStatusUpdate } from '../../../../test/renderTracking';
 import { buildPage, mockRoute, mockRouteError } from '../../../../test/server';
+import { sendStatusUpdate } from '../../../../test/socket';
 import { PlateSearchScreen } from '../../../screens/PlateSearchScreen';
 import type { VehicleSummary } from '../../vehicles/types';
 import { MATCH_REFRESH_INTERVAL_MS } from '../usePlateSearch';
@@ -121,6 +121,14 @@ it('offers the recently tracked vehicles before a search', async () => {
   await renderSearch([TANKER]);
 
   expect(screen.getByRole('button', { name: 'Track TK-0482' })).toBeOnTheScreen();
+});
+
+it('shows the time of day of a cached position while offline', async () => {
+  const { services } = await renderSearch([TANKER]);
+
+  act(() => services.network.setConnected(false));
+
+  expect(screen.getByText('Moving · 9:40')).toBeOnTheScreen();
 });
 
 it('tracks a recent vehicle from its shortcut below the results', async () => {

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPositionAt } from '../../../../test/factories/tracking';
 import { getMapProps } from '../../../../test/fakes/FakeMap';
-import { mockTrack, renderLiveTracking, sendStatusUpdate } from '../../../../test/renderTracking';
+import { mockTrack, renderLiveTracking } from '../../../../test/renderTracking';
+import { sendStatusUpdate } from '../../../../test/socket';
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -28,7 +29,7 @@ it('follows a new position in step with the marker', async () => {
   expect(getMapProps().marker).toMatchObject({ coordinate: [2, 1], durationMs: 1000 });
 });
 
-it('limits a move to 2 seconds after a long silence', async () => {
+it('limits a move to 2 seconds after a 59 s interval between positions', async () => {
   await sendStatusUpdate({ position: buildPositionAt(60) });
 
   expect(getMapProps().marker?.durationMs).toBe(2000);
@@ -51,7 +52,7 @@ it('follows again at the zoom that the user chose', async () => {
   expect(getMapProps().camera).toMatchObject({ center: [2, 1], zoom: 17 });
 });
 
-it('returns to street level when it recentres from a distant zoom', () => {
+it('returns to street level when it recentres from a low zoom', () => {
   moveMap(6);
 
   pressButton('Follow the vehicle');

@@ -1,16 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { setAppState } from '../../../../test/appState';
 import { buildPositionAt } from '../../../../test/factories/tracking';
 import { buildPosition } from '../../../../test/factories/vehicles';
 import { createFakeServices } from '../../../../test/fakes/services';
-import { mockTrack, renderLiveTracking, sendStatusUpdate } from '../../../../test/renderTracking';
+import { pressButton } from '../../../../test/interactions';
+import { mockTrack, renderLiveTracking } from '../../../../test/renderTracking';
+import { sendStatusUpdate } from '../../../../test/socket';
 import { buildNavigationUrl } from '../navigationUrl';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => {
   mockTrack([buildPosition({ lat: 41.8925, lng: -87.6371 })]);
@@ -92,21 +90,21 @@ describe('distance', () => {
 });
 
 describe('keep-awake', () => {
-  it('keeps the screen on while tracking', async () => {
+  it('holds the lock while tracking', async () => {
     const { services } = await renderLiveTracking();
 
     expect(services.keepAwake.lockCount).toBe(1);
   });
 
-  it('releases the screen when the vehicle file opens', async () => {
+  it('releases the lock when the vehicle file opens', async () => {
     const { services } = await renderLiveTracking();
 
-    await pressButton('Open the file of SW-4821');
+    await pressButton('Open the vehicle file for SW-4821');
 
     expect(services.keepAwake.lockCount).toBe(0);
   });
 
-  it('releases the screen in the background', async () => {
+  it('releases the lock in the background', async () => {
     const { services } = await renderLiveTracking();
 
     await setAppState('background');

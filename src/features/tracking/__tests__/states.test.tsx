@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import { setAppState } from '../../../../test/appState';
 import { advanceTime, buildPastTimestamp, NOW } from '../../../../test/clock';
 import { buildTrackResponse } from '../../../../test/factories/tracking';
 import {
@@ -13,11 +14,10 @@ import {
   mockTrack,
   renderLiveTracking,
   renderTracking,
-  sendStatusUpdate,
   TRACK_PATH,
 } from '../../../../test/renderTracking';
 import { mockRoute, mockRouteError, mockServerOutage } from '../../../../test/server';
-import { sendServerMessage } from '../../../../test/socket';
+import { sendServerMessage, sendStatusUpdate } from '../../../../test/socket';
 import { queryKeys } from '../../../lib/queryKeys';
 import { POLL_INTERVAL_MS } from '../useTrackPoll';
 
@@ -159,7 +159,7 @@ describe('failures', () => {
     expect(await screen.findByText('Live')).toBeOnTheScreen();
   });
 
-  it('keeps the position and stops claiming to be live when a poll is refused', async () => {
+  it('keeps the position and hides the Live badge when a poll fails', async () => {
     mockTrack([buildPosition()]);
     await renderLiveTracking();
     mockRouteError('get', TRACK_PATH, 500, 'internal_error');
@@ -197,6 +197,22 @@ describe('failures', () => {
     expect(screen.getByText('W Lake St')).toBeOnTheScreen();
   });
 
+  it('opens on the newest of several cached positions', async () => {
+    mockRoute('get', TRACK_PATH, () => new Promise(() => undefined));
+    const { navigation, queryClient } = await renderTracking();
+    const oldPosition = buildPosition({ ts: buildPastTimestamp(3_600) });
+    queryClient.setQueryData(queryKeys.vehicles.search('482'), [
+      buildVehicle({ id: 'vehicle-2', road: 'W Erie St', position: oldPosition }),
+    ]);
+    queryClient.setQueryData(queryKeys.vehicles.search('4821'), [
+      buildVehicle({ id: 'vehicle-2', road: 'W Lake St' }),
+    ]);
+
+    await act(async () => navigation.navigate('Tracking', { vehicleId: 'vehicle-2' }));
+
+    expect(screen.getByText('W Lake St')).toBeOnTheScreen();
+  });
+
   it('removes the map as soon as access is revoked', async () => {
     mockTrack([buildPosition()]);
     await renderLiveTracking();
@@ -206,6 +222,21 @@ describe('failures', () => {
 
     expect(await screen.findByText('Vehicle no longer available')).toBeOnTheScreen();
     expect(screen.UNSAFE_queryByType(FakeMap)).toBeNull();
+  });
+
+  it('stays unavailable when a refetch starts after access is revoked', async () => {
+    mockTrack([buildPosition()]);
+    await renderLiveTracking();
+    mockRouteError('get', TRACK_PATH, 404, 'not_found');
+    await sendServerMessage({ type: 'accessChanged' });
+    await screen.findByText('Vehicle no longer available');
+    await setAppState('background');
+    mockRoute('get', TRACK_PATH, () => new Promise(() => undefined));
+
+    await setAppState('active');
+    await advanceTime(1000);
+
+    expect(screen.getByText('Vehicle no longer available')).toBeOnTheScreen();
   });
 
   it('stops polling a vehicle that the user cannot see', async () => {

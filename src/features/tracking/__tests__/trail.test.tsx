@@ -5,20 +5,16 @@ import { advanceTime } from '../../../../test/clock';
 import { buildPositionAt, buildTrackResponse } from '../../../../test/factories/tracking';
 import { getMapFeatures, getMapProps } from '../../../../test/fakes/FakeMap';
 import { mockRoute } from '../../../../test/server';
-import {
-  mockTrack,
-  renderLiveTracking,
-  sendStatusUpdate,
-  TRACK_PATH,
-} from '../../../../test/renderTracking';
+import { mockTrack, renderLiveTracking, TRACK_PATH } from '../../../../test/renderTracking';
+import { sendStatusUpdate } from '../../../../test/socket';
 import { POLL_INTERVAL_MS } from '../useTrackPoll';
 
 /** The longitudes of the trail line, followed by those of the marker's tail from where it ends. */
 function getDrawnTrail() {
   const { waypoints = [], coordinate } = getMapProps().marker!;
   const line = getMapFeatures('trail')[0]?.geometry;
-  const settled = line?.type === 'LineString' ? line.coordinates.slice(0, -1) : [];
-  return [...settled, ...waypoints, coordinate].map(([lng]) => lng);
+  const completedTrail = line?.type === 'LineString' ? line.coordinates.slice(0, -1) : [];
+  return [...completedTrail, ...waypoints, coordinate].map(([lng]) => lng);
 }
 
 const buildPositions = (...seconds: number[]) => seconds.map((value) => buildPositionAt(value));

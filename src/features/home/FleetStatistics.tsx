@@ -13,13 +13,18 @@ const STATE_COLORS: [VehicleState, ColorName][] = [
   ['alarm', 'inverseError'],
 ];
 
-interface StateFilterProps {
+interface FleetStatisticsProps {
   vehicles: VehicleSummary[];
   selectedState: VehicleState | undefined;
   onToggle: (state: VehicleState) => void;
 }
 
-export function StateFilter({ vehicles, selectedState, onToggle }: StateFilterProps): ReactNode {
+/** The number of vehicles in each state. A press on a count toggles the map's filter. */
+export function FleetStatistics({
+  vehicles,
+  selectedState,
+  onToggle,
+}: FleetStatisticsProps): ReactNode {
   const { t } = useTranslation('vehicles');
   const counts = countVehiclesByState(vehicles);
   const statistics = STATE_COLORS.map(([state, dotColor]) => ({
