@@ -55,6 +55,7 @@ export function PlayerControls({
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.endTime}
           >
             {formatRouteTime(playback, timeMs)}
           </Text>
@@ -103,6 +104,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     pointerEvents: 'none',
   },
+  endTime: { flexShrink: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.md },
   playButton: { width: PLAY_BUTTON_SIZE, height: PLAY_BUTTON_SIZE },
   rates: { flex: 1 },

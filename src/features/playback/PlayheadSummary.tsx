@@ -37,7 +37,7 @@ export function PlayheadSummary({
   return (
     <View accessible>
       <View style={styles.line}>
-        <Text {...singleLineProps} variant="title" isTabular>
+        <Text {...singleLineProps} variant="title" isTabular style={styles.time}>
           {timeText}
         </Text>
         <Text
@@ -60,5 +60,6 @@ export function PlayheadSummary({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  time: { flexShrink: 1 },
   motion: { flex: 1 },
 });

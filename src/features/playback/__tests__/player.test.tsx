@@ -89,7 +89,7 @@ it('looks up at most one address a second while playing', async () => {
   expect(addressRequests.length - initialCount).toBeLessThanOrEqual(3);
 });
 
-it('holds the playhead after Pause', async () => {
+it('stops the playhead after Pause', async () => {
   await renderPlayer();
   pressButton('Play');
   await advanceTime(1000);
@@ -100,7 +100,7 @@ it('holds the playhead after Pause', async () => {
   expect(getPlayheadTime()).toBe('7:01');
 });
 
-it('starts over when Play is pressed at the end', async () => {
+it('restarts when Play is pressed at the end', async () => {
   await renderPlayer();
   pressButton('Play');
   await advanceTime(23_000);

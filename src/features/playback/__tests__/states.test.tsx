@@ -33,7 +33,7 @@ it('tells a share member when their history starts', async () => {
   expect(await screen.findByText(/from when you joined: today, 9:30/)).toBeOnTheScreen();
 });
 
-it('shows where and when the vehicle stood on a day spent parked', async () => {
+it('shows the address and times of the stop on a day without movement', async () => {
   const { positions, stops } = buildPlayback();
   mockRoute('get', PLAYBACK_PATH, buildEmptyPlayback({ positions: positions.slice(1, 3), stops }));
 
