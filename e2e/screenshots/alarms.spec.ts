@@ -114,6 +114,20 @@ test('alarms with long names and addresses', async ({ app, backend }) => {
   await app.captureScreen('alarms/playback');
 });
 
+for (const accountName of ['driver', 'officer'] as const) {
+  test(`read-only alarms for ${accountName}`, async ({ app, backend }) => {
+    await app.network.stubRequests('/alarms/read', {});
+    await openAlarms(app, await backend.signInSeededAccount(accountName));
+    const alarm = app.getButton(/ · (Open|Acknowledged|Closed)/).first();
+    await alarm.waitFor();
+    await app.captureScreen(`alarms/list-${accountName}`);
+
+    await alarm.click();
+    await app.getText('History').waitFor();
+    await app.captureScreen(`alarms/detail-${accountName}`);
+  });
+}
+
 test('alarm that a colleague closes first', async ({ app, backend }) => {
   const admin = await createTamperAlarm(backend);
   const { companyId } = admin.user;

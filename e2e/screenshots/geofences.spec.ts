@@ -77,3 +77,17 @@ test('error', async ({ app, backend }) => {
   await expect(app.getButton('Try again')).toBeVisible();
   await app.captureScreen('geofences/error');
 });
+
+test('editor opened from a vehicle file', async ({ app, backend }) => {
+  await app.network.holdRequests('/geofences');
+  await app.launch(await backend.signInSeededAccount('admin'));
+  await app.openVehicleFile('SW-4821');
+  await app.getButton(/^Allowed area/).click();
+  await app.captureScreen('geofences/editor-loading');
+
+  await app.getButton('Back').click();
+  await app.network.stubRequests('/geofences', { items: [], nextCursor: null });
+  await app.getButton(/^Allowed area/).click();
+  await expect(app.getText('This area no longer exists')).toBeVisible();
+  await app.captureScreen('geofences/editor-unavailable');
+});

@@ -61,6 +61,18 @@ for (const role of ['admin', 'family', 'officer'] as const) {
   });
 }
 
+test('driver before the first position', async ({ app, backend }) => {
+  const admin = await backend.createAdmin();
+  const driver = await backend.createDriver(admin);
+  await app.launch(driver);
+  await expect(app.getText('No vehicles yet')).toBeVisible();
+  await app.captureScreen('home/empty-driver');
+
+  await backend.createVehicle(admin, { driverId: driver.user.id });
+  await expect(app.getButton('Track')).toBeInViewport();
+  await app.captureScreen('home/no-position');
+});
+
 test('slow and failed requests', async ({ app, backend }) => {
   await app.network.holdRequests('/vehicles');
   await app.launch(await backend.signInSeededAccount('admin'));

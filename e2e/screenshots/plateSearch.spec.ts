@@ -21,6 +21,17 @@ test('plate search', async ({ app, backend }) => {
   await app.captureScreen('plateSearch/offline');
 });
 
+test('long plates and addresses', async ({ app, backend }) => {
+  await app.launch(await backend.signInSeededAccount('longOfficer'));
+  await searchPlate(app, 'PWM');
+  await expect(app.getText(/^\d+ match(es)?$/)).toBeVisible();
+  await app.captureVariants('plateSearch/long-names');
+
+  await app.getButton(/^CPWM-88046/).click();
+  await expect(app.getText('Speed limit')).toBeVisible();
+  await app.captureScreen('vehicles/file-officer');
+});
+
 test('first search', async ({ app, backend }) => {
   await app.launch(await backend.createUser({ role: 'officer' }));
   await app.openTab('Vehicles');

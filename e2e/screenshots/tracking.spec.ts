@@ -129,4 +129,10 @@ test('a vehicle that is not cached', async ({ app, backend }) => {
   await app.getButton(/^Track\b/).click();
   await expect(app.getText('Live tracking')).toBeVisible();
   await app.captureScreen('tracking/loading');
+
+  await app.getButton('Back').click();
+  await app.network.failRequests(TRACK_PATH);
+  await app.getButton('Track').click();
+  await expect(app.getButton('Try again')).toBeVisible();
+  await app.captureScreen('tracking/load-error');
 });
