@@ -11,6 +11,7 @@ class Position(Base):
     """A position as its terminal reported it. A NULL value was not reported."""
 
     __tablename__ = "positions"
+    # The included columns let playback read a period with an index-only scan.
     __table_args__ = (
         PrimaryKeyConstraint(
             "vehicle_id", "ts", postgresql_include=["lat", "lng", "speed_kmh", "heading"]
