@@ -38,7 +38,9 @@ export function createMap(container: HTMLElement, isInteractive: boolean): MapLi
 export async function addImages(map: MapLibreMap, images: Record<string, MapImage>): Promise<void> {
   await Promise.all(
     Object.entries(images).map(async ([name, { asset, stretchArea }]) => {
-      const { data } = await map.loadImage(Asset.fromModule(asset).uri);
+      // On the web an asset's URI omits the scale suffix, which the exported file keeps.
+      const uri = Asset.fromModule(asset).uri.replace(/\.png$/, `@${IMAGE_PIXEL_RATIO}x.png`);
+      const { data } = await map.loadImage(uri);
       if (!map.getCanvas().isConnected) return;
       map.addImage(name, data, {
         pixelRatio: IMAGE_PIXEL_RATIO,
