@@ -352,7 +352,12 @@ def upgrade() -> None:
             name=op.f("fk_positions_vehicle_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("vehicle_id", "ts", name=op.f("pk_positions")),
+        sa.PrimaryKeyConstraint(
+            "vehicle_id",
+            "ts",
+            name=op.f("pk_positions"),
+            postgresql_include=["lat", "lng", "speed_kmh", "heading"],
+        ),
     )
     op.create_table(
         "share_codes",
