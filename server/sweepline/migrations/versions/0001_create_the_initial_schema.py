@@ -48,6 +48,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("sim_number", sa.Text(), nullable=True),
         sa.Column("installed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("detached_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("previous_company_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["previous_company_id"], ["companies.id"], name=op.f("fk_terminals_previous_company_id")
@@ -183,6 +184,7 @@ def upgrade() -> None:
         sa.Column("driver_id", sa.Uuid(), nullable=True),
         sa.Column("terminal_id", sa.Text(), nullable=True),
         sa.Column("terminal_assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("terminal_moved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("speed_limit_kmh", sa.Integer(), nullable=False),
         sa.Column("system_volts", sa.Integer(), nullable=False),
         sa.Column("geofence_id", sa.Uuid(), nullable=True),
