@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { createDrivenVehicle, createShareCode, openShareScreen } from '../support/sharing';
 
-test('8. a family member who scans a code sees the vehicle read-only until revoked', async ({
+test('a family member who scans a code sees the vehicle read-only until revoked', async ({
   app: ownerApp,
   secondApp: familyApp,
   backend,
@@ -35,7 +35,7 @@ test('8. a family member who scans a code sees the vehicle read-only until revok
   });
 });
 
-test('9. a code that is 25 hours old is refused', async ({ app, backend, page }) => {
+test('a code that is 25 hours old is refused', async ({ app, backend, page }) => {
   const { driver, vehicle } = await createDrivenVehicle(backend);
   const code = await createShareCode(backend, driver, vehicle.id);
   await backend.callDevRoute('POST', `/share-codes/${code}/age`, { hours: 25 });

@@ -30,7 +30,7 @@ test('sign-in from a join link', async ({ app, page }) => {
   await page.evaluate(() =>
     window.fakeServices.incomingLinks.receiveUrl('sweepline://join/K7QM4XPD'),
   );
-  await app.getText('We have your code').waitFor();
+  await app.getText('A vehicle was shared with you').waitFor();
   await app.captureScreen('authentication/sign-in-linked-code');
 });
 

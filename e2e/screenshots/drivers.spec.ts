@@ -48,6 +48,9 @@ test('first driver', async ({ app, backend, page }) => {
   await app.captureScreen('drivers/invitation-redeemed');
   await app.getButton('Back').click();
   await app.captureVariants('drivers/long-name');
+  await app.getButton(/María/).click();
+  await app.captureScreen('drivers/menu-unassigned');
+  await app.getButton('Close').click();
 
   await app.network.holdRequests('/driver-invitations');
   await app.getButton('Invite a driver').click();

@@ -42,7 +42,7 @@ export function SignInForm({ onForgotPassword }: SignInFormProps): ReactNode {
         <Banner
           tone="primary"
           icon="qr-code-outline"
-          title={t('signIn.linkedCodeTitle')}
+          title={t(`signIn.linkedCodeTitles.${linkedCode.kind}`)}
           message={t('signIn.linkedCodeMessage')}
         />
       )}

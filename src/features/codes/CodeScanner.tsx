@@ -7,10 +7,13 @@ import Svg, { Path } from 'react-native-svg';
 import { Banner, IconButton } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { translateError } from '../../i18n';
+import { getServerTime } from '../../lib/serverClock';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { parseCodeLink } from './codeLinks';
 import type { CodeInputProps } from './types';
 
+/** A QR code that returns after this time out of view counts as a new scan. */
+const RESCAN_DELAY_MS = 3_000;
 const TARGET_SIZE = 220;
 const TARGET_CORNERS_PATH =
   'M2 22V12A10 10 0 0 1 12 2H22M78 2H88A10 10 0 0 1 98 12V22M98 78V88A10 10 0 0 1 88 98H78M22 98H12A10 10 0 0 1 2 88V78';
@@ -27,21 +30,23 @@ export function CodeScanner(props: CodeScannerProps): ReactNode {
   const { colors } = useTheme();
   const { qrScanner } = useServices();
   const isFocused = useIsFocused();
-  const scannedTextsRef = useRef(new Set<string>());
+  const frameTimesRef = useRef(new Map<string, number>());
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isForeignCode, setIsForeignCode] = useState(false);
   const failure = isForeignCode ? t('scanner.foreignCode') : error && translateError(error);
 
   function handleScan(text: string): void {
-    if (isPending || scannedTextsRef.current.has(text)) return;
-    scannedTextsRef.current.add(text);
+    const previousFrameTime = frameTimesRef.current.get(text) ?? -Infinity;
+    const frameTime = getServerTime();
+    frameTimesRef.current.set(text, frameTime);
+    if (isPending || frameTime - previousFrameTime < RESCAN_DELAY_MS) return;
     const accessCode = parseCodeLink(text);
     setIsForeignCode(accessCode === null);
     if (accessCode) onSubmit(accessCode);
   }
 
   function restartScan(): void {
-    scannedTextsRef.current.clear();
+    frameTimesRef.current.clear();
     setIsForeignCode(false);
     onReset();
   }

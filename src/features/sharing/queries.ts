@@ -13,11 +13,10 @@ import type { Schemas } from '../../services/api/types';
 
 export type ShareMember = Schemas['ShareMemberSchema'];
 
-export interface Share {
+export interface Share extends Pick<Schemas['ShareMemberList'], 'maxMemberCount'> {
   /** Null if the vehicle has no valid code. */
   code: Schemas['ShareCodeSchema'] | null;
   members: ShareMember[];
-  maxMemberCount: number;
 }
 
 export function useShare(vehicleId: string): UseQueryResult<Share> {

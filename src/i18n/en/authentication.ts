@@ -24,8 +24,8 @@ export const authentication = {
   signIn: {
     submit: 'Sign in',
     forgotPassword: 'Forgot password?',
-    linkedCodeTitle: 'We have your code',
-    linkedCodeMessage: 'Sign in or create an account to use it.',
+    linkedCodeTitles: { share: 'A vehicle was shared with you', driver: 'You’re invited to drive' },
+    linkedCodeMessage: 'Sign in or create an account to accept.',
     registerPrompt: 'New to Sweepline?',
   },
   register: {

@@ -11,7 +11,7 @@ export const sharing = {
     create: 'Create code',
   },
   full: {
-    title: 'No places left',
+    title: 'Member limit reached',
     message: '{{plate}} can have {{count}} members. Remove one to invite someone else.',
   },
   members: {
@@ -38,7 +38,6 @@ export const sharing = {
     share: {
       title: 'Scan share code',
       instruction: 'Ask the driver to open their vehicle in Sweepline and tap Share.',
-      invitation: 'A vehicle was shared with you',
       question: 'Follow this vehicle?',
       consequence: 'You’ll see its position and alarms. Its driver and company will see your name.',
       confirm: 'Follow vehicle',
@@ -48,17 +47,11 @@ export const sharing = {
     driver: {
       title: 'Join as a driver',
       instruction: 'Ask your fleet administrator for an invitation code.',
-      invitation: 'You’re invited to drive',
       question: 'Join as a driver?',
       consequence:
         'This is a company’s invitation. Its administrators will see your name and contact details, and can assign you a vehicle.',
       confirm: 'Join company',
       done: 'You’re now a driver at {{company}}',
     },
-  },
-  account: {
-    message: 'You need a Sweepline account to accept. We’ll keep the code until you’re signed in.',
-    register: 'Create an account',
-    signIn: 'I already have an account',
   },
 } as const;

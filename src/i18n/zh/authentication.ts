@@ -27,7 +27,7 @@ export const authentication: Translation<typeof english> = {
   signIn: {
     submit: '登录',
     forgotPassword: '忘记密码？',
-    linkedCodeTitle: '已收到你的邀请',
+    linkedCodeTitles: { share: '有人与你共享了车辆', driver: '你收到了驾驶员邀请' },
     linkedCodeMessage: '登录或注册后即可加入。',
     registerPrompt: '还没有账号？',
   },

@@ -40,7 +40,6 @@ export const sharing: Translation<typeof english> = {
     share: {
       title: '扫描共享码',
       instruction: '请驾驶员在 Sweepline 中打开车辆并点按“共享”。',
-      invitation: '有人与你共享了车辆',
       question: '关注这辆车？',
       consequence: '你将看到它的位置和报警，其驾驶员和所属公司会看到你的姓名。',
       confirm: '关注车辆',
@@ -50,16 +49,10 @@ export const sharing: Translation<typeof english> = {
     driver: {
       title: '以驾驶员身份加入',
       instruction: '请向车队管理员索取邀请码。',
-      invitation: '你收到了驾驶员邀请',
       question: '以驾驶员身份加入？',
       consequence: '这是一家公司的邀请。其管理员将看到你的姓名和联系方式，并可为你分配车辆。',
       confirm: '加入公司',
       done: '你已成为{{company}}的驾驶员',
     },
-  },
-  account: {
-    message: '接受前需要 Sweepline 账号。登录之前，我们会为你保留此码。',
-    register: '创建账号',
-    signIn: '我已有账号',
   },
 };

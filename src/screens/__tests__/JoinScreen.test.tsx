@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeQrScanner } from '../../../dev/fakes/FakeQrScanner';
 import { setAppState } from '../../../test/appState';
+import { advanceTime } from '../../../test/clock';
 import { buildUser } from '../../../test/factories/users';
 import { createFakeServices } from '../../../test/fakes/services';
 import { renderScreen } from '../../../test/render';
@@ -142,6 +143,17 @@ describe('scanned code', () => {
 
   it('asks before redeeming a driver invitation on the share scanner', async () => {
     const { scanText } = await renderJoin();
+
+    scanText(DRIVER_LINK);
+
+    expect(screen.getByText('Join as a driver?')).toBeOnTheScreen();
+  });
+
+  it('asks again when a declined code returns into view', async () => {
+    const { scanText } = await renderJoin();
+    scanText(DRIVER_LINK);
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await advanceTime(3_000);
 
     scanText(DRIVER_LINK);
 

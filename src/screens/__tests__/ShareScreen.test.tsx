@@ -80,7 +80,7 @@ it('offers no code while the member limit is reached', async () => {
 
   await renderShare({ members });
 
-  expect(screen.getByText('No places left')).toBeOnTheScreen();
+  expect(screen.getByText('Member limit reached')).toBeOnTheScreen();
 });
 
 it('lists a member who joins while the screen is open', async () => {

@@ -101,7 +101,7 @@ it('explains that a linked code needs an account', async () => {
 
   act(() => services.incomingLinks.receiveUrl('sweepline://join/K7QM4XPD'));
 
-  expect(screen.getByText('Sign in or create an account to use it.')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in or create an account to accept.')).toBeOnTheScreen();
 });
 
 it('passes the typed identifier to the password reset', async () => {
