@@ -1,22 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Screen, Text, useBottomPadding } from '../components/ui';
+import { Button, Screen, StatusBarBackground, Text, useBottomPadding } from '../components/ui';
 import { BrandPanel } from '../features/authentication/BrandPanel';
 import { SignInForm } from '../features/authentication/SignInForm';
 import type { StackScreenProps } from '../lib/routes';
-import { createStyles, spacing } from '../theme';
+import { spacing } from '../theme';
 
 /** Space below the password field's caret that keeps the submit button above the keyboard. */
 const KEYBOARD_OFFSET = 136;
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('authentication');
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -45,12 +42,12 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
           />
         </View>
       </KeyboardAwareScrollView>
-      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+      {isScrolled && <StatusBarBackground />}
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   registerLine: {
     flexDirection: 'row',
@@ -60,11 +57,4 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
-  statusBarBackground: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    backgroundColor: colors.inverseSurface,
-  },
-}));
+});

@@ -1,9 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import { ScrollContent } from '../../components/ui';
-import { createStyles, spacing } from '../../theme';
+import { ScrollContent, StatusBarBackground } from '../../components/ui';
+import { spacing } from '../../theme';
 
 interface SosLayoutProps extends PropsWithChildren {
   panel: ReactNode;
@@ -14,8 +13,6 @@ interface SosLayoutProps extends PropsWithChildren {
 
 /** A navy panel and the content below it. They scroll together, so that large text fits. */
 export function SosLayout({ panel, footer, isScrollEnabled, children }: SosLayoutProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
@@ -30,20 +27,13 @@ export function SosLayout({ panel, footer, isScrollEnabled, children }: SosLayou
         <View style={styles.body}>{children}</View>
       </ScrollContent>
       {footer && <View style={styles.footer}>{footer}</View>}
-      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+      {isScrolled && <StatusBarBackground />}
     </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   scrollContent: { gap: spacing.lg, paddingHorizontal: 0, paddingBottom: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.screen },
   footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  statusBarBackground: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    backgroundColor: colors.inverseSurface,
-  },
-}));
+});
