@@ -62,6 +62,7 @@ class MonitoredVehicle(StoredState):
     company_id: UUID
     terminal_id: str | None
     terminal_assigned_at: datetime | None
+    terminal_moved_at: datetime | None
     speed_limit_kmh: int
     system_volts: int
     depot_lat: float
@@ -76,6 +77,9 @@ class MonitoredVehicle(StoredState):
         if self.position_ts is None or self.lat is None or self.lng is None:
             return None
         return TrackPoint(self.position_ts.timestamp(), self.lat, self.lng)
+
+    def is_before_terminal_move(self, ts: datetime) -> bool:
+        return self.terminal_moved_at is not None and ts < self.terminal_moved_at
 
     def is_at_depot(self, point: TrackPoint) -> bool:
         distance = compute_distance_meters(self.depot_lat, self.depot_lng, point.lat, point.lng)

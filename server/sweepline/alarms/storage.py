@@ -29,6 +29,7 @@ SELECT_FOR_UPDATE = (
         Vehicle.company_id,
         Vehicle.terminal_id,
         Vehicle.terminal_assigned_at,
+        Vehicle.terminal_moved_at,
         Vehicle.speed_limit_kmh,
         Vehicle.system_volts,
         Vehicle.depot_lat,

@@ -68,6 +68,11 @@ async def ingest_positions(body: UnvalidatedBody, writer: RecordWriterDependency
                 f"ts: {record.ts.isoformat()} of terminal {record.terminal_id!r} "
                 f"is more than {MAX_CLOCK_SKEW.seconds} s in the future"
             )
+        elif outcome is Outcome.BEFORE_TERMINAL_MOVE:
+            reasons[index] = (
+                f"ts: {record.ts.isoformat()} is before terminal {record.terminal_id!r} "
+                "was detached from its previous vehicle"
+            )
     if reasons:
         logger.warning("gateway_records_rejected", counts_by_reason=dict(Counter(reasons.values())))
     return IngestResult(

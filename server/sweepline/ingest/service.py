@@ -41,6 +41,7 @@ class Outcome(Enum):
     DUPLICATE = auto()
     UNKNOWN_TERMINAL = auto()
     FUTURE_TIMESTAMP = auto()
+    BEFORE_TERMINAL_MOVE = auto()
 
 
 async def insert_new_rows(
@@ -70,6 +71,7 @@ async def insert_new_events(
         for index, record in enumerate(records)
         if record.event == TAMPER_EVENT
         and (vehicle := vehicles_by_terminal.get(record.terminal_id))
+        and not vehicle.is_before_terminal_move(record.ts)
     }
     return await insert_new_rows(connection, INSERT_EVENTS, rows_by_index)
 
@@ -109,6 +111,8 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
         has_new_event = index in new_event_indexes
         if record.ts > max_ts:
             outcomes[index] = Outcome.FUTURE_TIMESTAMP
+        elif vehicle.is_before_terminal_move(record.ts):
+            outcomes[index] = Outcome.BEFORE_TERMINAL_MOVE
         elif point is None:
             if not apply_heartbeat(vehicle, record, now) and not has_new_event:
                 outcomes[index] = Outcome.DUPLICATE

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -14,5 +15,6 @@ class Terminal(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     sim_number: Mapped[str | None]
     installed_at: Mapped[CreationTime]
+    detached_at: Mapped[datetime | None]
     # The company that last detached the terminal. `sim_number` is cleared for any other company.
     previous_company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))

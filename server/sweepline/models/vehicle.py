@@ -33,6 +33,8 @@ class Vehicle(Base):
     )
     terminal_id: Mapped[str | None] = mapped_column(ForeignKey("terminals.id"), unique=True)
     terminal_assigned_at: Mapped[datetime | None]
+    # When the terminal left its previous vehicle. Earlier records are that vehicle's history.
+    terminal_moved_at: Mapped[datetime | None]
     speed_limit_kmh: Mapped[int] = mapped_column(default=DEFAULT_SPEED_LIMIT_KMH)
     system_volts: Mapped[int] = mapped_column(default=DEFAULT_SYSTEM_VOLTS)
     geofence_id: Mapped[UUID | None] = mapped_column(ForeignKey("geofences.id"), index=True)

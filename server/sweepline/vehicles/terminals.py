@@ -12,6 +12,7 @@ from sweepline.vehicles.schemas import VehicleCreate, VehicleUpdate
 async def detach_terminal(session: AsyncSession, vehicle: Vehicle) -> None:
     terminal = await session.get_one(Terminal, vehicle.terminal_id)
     terminal.previous_company_id = vehicle.company_id
+    terminal.detached_at = get_current_time()
     vehicle.terminal_id = None
     vehicle.terminal_assigned_at = None
 
@@ -23,6 +24,7 @@ async def attach_terminal(session: AsyncSession, vehicle: Vehicle, terminal_id: 
     if terminal.previous_company_id != vehicle.company_id:
         terminal.sim_number = None
     vehicle.terminal_id = terminal_id
+    vehicle.terminal_moved_at = terminal.detached_at
     vehicle.terminal_assigned_at = terminal.installed_at = get_current_time()
 
 
