@@ -1,6 +1,10 @@
 import { ApiError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+function hasJsonBody({ status, headers }: Response): boolean {
+  return status !== 204 && Boolean(headers.get('Content-Type')?.includes('application/json'));
+}
 
 /** The timeout covers the body as well as the headers, so the body is read here. */
 async function fetchWithTimeout(request: Request): Promise<Response> {
@@ -11,6 +15,8 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   try {
     const response = await fetch(request, { signal: controller.signal });
     const body = await response.text();
+    // On Android, `text` resolves to a truncated body after a lost connection or an abort.
+    if (hasJsonBody(response)) JSON.parse(body);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (error) {
     if (request.signal.aborted) throw error;

@@ -46,6 +46,25 @@ it('rejects with code=network when the connection fails', async () => {
   await expect(api.GET('/me')).rejects.toMatchObject({ status: 0, code: 'network' });
 });
 
+it.each(['', '{"name":"Da'])(
+  'rejects with code=network for the truncated body %j',
+  async (body) => {
+    const headers = { 'Content-Type': 'application/json' };
+    mockRoute('get', '/me', () => new Response(body, { headers }));
+
+    await expect(api.GET('/me')).rejects.toMatchObject({ status: 0, code: 'network' });
+  },
+);
+
+it('accepts status=204 with a JSON content type and no body', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  mockRoute('post', '/auth/logout', () => new Response(null, { status: 204, headers }));
+
+  const { response } = await api.POST('/auth/logout');
+
+  expect(response.status).toBe(204);
+});
+
 it('rejects with code=timeout after 15 seconds', async () => {
   mockRoute('get', '/me', () => new Promise(() => undefined));
 
