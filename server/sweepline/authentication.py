@@ -69,6 +69,16 @@ def decode_token_id(settings: Settings, token: str) -> UUID:
     return UUID(claims["jti"])
 
 
+async def renew_token(session: AsyncSession, token_id: UUID) -> None:
+    """Skip a token that another request is renewing, since it holds the lock until it ends."""
+    unlocked_id = select(AuthToken.id).filter_by(id=token_id).with_for_update(skip_locked=True)
+    await session.execute(
+        update(AuthToken)
+        .where(AuthToken.id.in_(unlocked_id))
+        .values(last_used_at=get_current_time())
+    )
+
+
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
     token_id = decode_token_id(settings, token)
     now = get_current_time()
@@ -76,9 +86,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     if row is None or now - row.last_used_at >= TOKEN_IDLE_TIMEOUT:
         raise AuthenticationError("The bearer token is revoked or expired")
     if now - row.last_used_at >= TOKEN_RENEWAL_INTERVAL:
-        await session.execute(
-            update(AuthToken).where(AuthToken.id == token_id).values(last_used_at=now)
-        )
+        await renew_token(session, token_id)
     return Principal(row.User, token_id)
 
 

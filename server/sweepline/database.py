@@ -1,6 +1,8 @@
 """The PostgreSQL engine and the per-request session."""
 
+import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from functools import partial
 from typing import Annotated
 
@@ -18,6 +20,7 @@ from sqlalchemy.ext.asyncio import (
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 15
 POOL_TIMEOUT_SECONDS = 10
+TRANSACTION_TIMEOUT_SECONDS = 30
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -43,6 +46,13 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def begin_with_timeout(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """Begin a transaction of a serial task, which a half-open connection would otherwise stall."""
+    async with asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS), session_factory.begin() as session:
+        yield session
 
 
 def get_violated_constraint(error: IntegrityError) -> str | None:

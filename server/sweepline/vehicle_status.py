@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import DateTime, Row, Select, and_, bindparam, case, exists, func, or_, select
+from sqlalchemy import DateTime, and_, bindparam, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sweepline.clock import get_current_time
@@ -13,14 +13,12 @@ from sweepline.geocoding.geocoder import Geocoder
 from sweepline.geocoding.index import Address
 from sweepline.models import Alarm, Vehicle, VehicleState
 from sweepline.models.alarm import IS_ALARM_ACTIVE, AlarmType
+from sweepline.pagination import AnyRow, AnySelect
 from sweepline.schemas import ApiModel
 
 OFFLINE_TIMEOUT = timedelta(minutes=10)
 STALE_POSITION_AGE = timedelta(minutes=5)
 MIN_MOVING_SPEED_KMH = 3
-
-AnyRow = Row[*tuple[Any, ...]]
-AnySelect = Select[*tuple[Any, ...]]
 
 
 class DisplayState(StrEnum):

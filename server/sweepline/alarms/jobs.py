@@ -8,6 +8,7 @@ from sweepline.alarms.checks import check_offline, check_overtime
 from sweepline.alarms.rules.overtime import MAX_TRIP_DURATION
 from sweepline.alarms.storage import SELECT_FOR_UPDATE, lock_vehicles, save_vehicles
 from sweepline.clock import get_current_time
+from sweepline.database import begin_with_timeout
 from sweepline.jobs import Job, JobContext
 from sweepline.models import Vehicle, VehicleState
 from sweepline.vehicle_status import OFFLINE_TIMEOUT
@@ -33,7 +34,7 @@ async def raise_timeout_alarms(context: JobContext) -> None:
     statement = SELECT_FOR_UPDATE.where(
         Vehicle.terminal_id.is_not(None), is_offline_due | is_overtime_due
     )
-    async with context.session_factory.begin() as session:
+    async with begin_with_timeout(context.session_factory) as session:
         vehicles = await lock_vehicles(session, statement)
         for vehicle in vehicles:
             check_offline(vehicle, now)

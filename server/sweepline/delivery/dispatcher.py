@@ -11,6 +11,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from sweepline.database import begin_with_timeout
 from sweepline.delivery.attempts import AttemptResult, attempt_delivery, record_results
 from sweepline.delivery.queue import QueueKey, claim_deliveries
 from sweepline.events import Audience, Topic, publish_change
@@ -52,7 +53,7 @@ class Dispatcher:
             return
         attempt_counts = Counter(self._attempts.values())
         limits = {queue: MAX_CONCURRENCY_PER_QUEUE - attempt_counts[queue] for queue in QUEUES}
-        async with self._context.session_factory.begin() as session:
+        async with begin_with_timeout(self._context.session_factory) as session:
             deliveries = await claim_deliveries(session, limits)
         for delivery in deliveries:
             task = task_group.create_task(attempt_delivery(self._context.senders, delivery))
@@ -62,13 +63,13 @@ class Dispatcher:
         results = [task.result() for task in self._attempts if task.done()]
         self._attempts = {task: queue for task, queue in self._attempts.items() if not task.done()}
         if results:
-            async with self._context.session_factory.begin() as session:
+            async with begin_with_timeout(self._context.session_factory) as session:
                 self._changed_notice_ids |= await record_results(session, results)
 
     async def _publish_count_changes(self) -> None:
         if not self._changed_notice_ids:
             return
-        async with self._context.session_factory.begin() as session:
+        async with begin_with_timeout(self._context.session_factory) as session:
             company_ids = await session.scalars(
                 select(Notice.sender_company_id).where(Notice.id.in_(self._changed_notice_ids))
             )

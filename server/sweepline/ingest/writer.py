@@ -8,14 +8,12 @@ from typing import Annotated, NamedTuple
 
 from fastapi import Depends, Request
 
-from sweepline.database import SessionFactory
+from sweepline.database import SessionFactory, begin_with_timeout
 from sweepline.ingest.schemas import GatewayRecord
 from sweepline.ingest.service import Outcome, ingest_records
 
 LARGE_REQUEST_RECORD_COUNT = 100
 TARGET_GROUP_RECORD_COUNT = 1000
-# A hanging connection or lock would otherwise block the whole queue.
-TRANSACTION_TIMEOUT_SECONDS = 30
 
 
 class PendingRequest(NamedTuple):
@@ -56,10 +54,7 @@ class RecordWriter:
         while group := self._take_group():
             records = [record for request in group for record in request.records]
             try:
-                async with (
-                    asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS),
-                    self._session_factory.begin() as session,
-                ):
+                async with begin_with_timeout(self._session_factory) as session:
                     outcomes = iter(await ingest_records(session, records))
             except Exception as error:
                 for request in group:

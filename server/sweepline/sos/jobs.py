@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from sweepline.clock import get_current_time
+from sweepline.database import begin_with_timeout
 from sweepline.delivery.service import Message, enqueue_messages
 from sweepline.jobs import Job, JobContext
 from sweepline.models import SosCall
@@ -13,7 +14,7 @@ from sweepline.sos.service import list_admins
 
 
 async def escalate_sos_calls(context: JobContext) -> None:
-    async with context.session_factory.begin() as session:
+    async with begin_with_timeout(context.session_factory) as session:
         rows = await session.execute(
             SELECT_CALLS.where(SosCall.escalation_due_at <= get_current_time()).with_for_update(
                 of=SosCall, skip_locked=True

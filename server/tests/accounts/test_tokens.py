@@ -1,10 +1,13 @@
+import asyncio
 from datetime import timedelta
 
 import jwt
 from sqlalchemy import select
 
 from sweepline.accounts.jobs import delete_expired_credentials
+from sweepline.authentication import authenticate_token
 from sweepline.models import AuthToken
+from tests.support.sos_calls import send_sos_call
 
 PUSH_REGISTRATION = {"platform": "ios", "token": "device-token"}
 
@@ -88,3 +91,15 @@ async def test_sign_out_deletes_the_push_token(family_client, session):
     await family_client.post("/auth/logout")
 
     assert await list_push_token_owners(session) == []
+
+
+async def test_sos_does_not_wait_for_a_request_that_renews_its_token(
+    session, settings, factory, create_client, driver, clock
+):
+    token = await factory.create_token(driver)
+    clock.shift(timedelta(hours=1))
+    await authenticate_token(session, settings, token)
+
+    call = await asyncio.wait_for(send_sos_call(create_client(token)), timeout=5)
+
+    assert call["state"] == "sent"

@@ -3,7 +3,6 @@ import asyncio
 import pytest
 from sqlalchemy import event
 
-from sweepline.ingest import writer
 from sweepline.ingest.schemas import GatewayRecord
 from sweepline.ingest.service import Outcome
 from sweepline.models import Position, Vehicle
@@ -78,7 +77,7 @@ async def test_cancelled_request_does_not_affect_the_rest_of_its_group(write_rec
 async def test_transaction_that_times_out_on_a_lock_is_reported_as_unavailable(
     gateway_client, session, vehicle, monkeypatch
 ):
-    monkeypatch.setattr(writer, "TRANSACTION_TIMEOUT_SECONDS", 0.2)
+    monkeypatch.setattr("sweepline.database.TRANSACTION_TIMEOUT_SECONDS", 0.2)
     await session.get(Vehicle, vehicle.id, with_for_update=True)
 
     response = await gateway_client.post("/gateway/positions", json=build_record(vehicle))
