@@ -12,6 +12,7 @@ function openDialog(options: DatePickerOptions): Promise<Date | null> {
       ...options,
       onValueChange: (_event, value) => resolve(value),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

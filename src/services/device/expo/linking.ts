@@ -3,11 +3,12 @@ import * as Linking from 'expo-linking';
 import type { IncomingLinks, UrlOpener } from '../types';
 
 export const expoUrlOpener: UrlOpener = {
-  // `canOpenURL` would need each scheme declared in the native manifests; `openURL` does not.
+  // `canOpenURL` is not called first, because it is false for a scheme that the manifests omit.
   openUrl: (url) =>
     Linking.openURL(url).then(
       () => true,
-      () => false,
+      // iOS also rejects when the user cancels its prompt for a `tel:` URL.
+      () => Linking.canOpenURL(url).catch(() => false),
     ),
   openSettings: () => Linking.openSettings(),
 };

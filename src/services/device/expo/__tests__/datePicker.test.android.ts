@@ -29,3 +29,11 @@ it('resolves to null when the dialog is dismissed', async () => {
 
   expect(await result).toBeNull();
 });
+
+it('resolves to null when the dialog cannot open', async () => {
+  const { result, dialog } = openDialog();
+
+  dialog.onError?.(new Error('Not attached to an Activity'));
+
+  expect(await result).toBeNull();
+});
