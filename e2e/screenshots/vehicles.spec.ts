@@ -28,12 +28,23 @@ for (const accountName of ['admin', 'longAdmin'] as const) {
   });
 }
 
+for (const accountName of ['driver', 'family'] as const) {
+  test(`read-only list and file for ${accountName}`, async ({ app, backend, page }) => {
+    const session = await backend.signInSeededAccount(accountName);
+    await app.launch(session);
+    await app.openTab('Vehicles');
+    await page.getByRole('searchbox').waitFor();
+    await app.captureScreen(`vehicles/list-${accountName}`);
+
+    await app.openVehicleFile(await findPlate(backend, session));
+    await app.getText('Speed limit').waitFor();
+    await app.captureScreen(`vehicles/file-${accountName}`);
+  });
+}
+
 test('list without a match', async ({ app, backend, page }) => {
   await app.launch(await backend.signInSeededAccount('driver'));
   await app.openTab('Vehicles');
-  await page.getByRole('searchbox').waitFor();
-  await app.captureScreen('vehicles/list-driver');
-
   await page.getByRole('searchbox').fill('ZZ99');
   await app.captureScreen('vehicles/list-no-match');
 });

@@ -20,11 +20,13 @@ export function TrackingBanners({
   const { t } = useTranslation(['tracking', 'common']);
   const { isOnline } = useConnectivity();
   const position = track.vehicle?.position;
+  const isStale = position && isPositionStale(position, serverTime);
 
   return (
     <>
       <ConnectivityBanner
-        message={position ? t('savedPosition') : undefined}
+        // The stale banner describes the position, and two full banners would hide the map.
+        message={position && !isStale ? t('savedPosition') : ''}
         style={floatingBannerStyle}
       />
       {isOnline && track.error && (
@@ -35,7 +37,7 @@ export function TrackingBanners({
           style={floatingBannerStyle}
         />
       )}
-      {position && isPositionStale(position, serverTime) && (
+      {isStale && (
         <Banner
           icon="time-outline"
           title={t('stale.title')}

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components/ui';
 import { createStyles, spacing } from '../../theme';
+import { useOpenVehicle } from '../vehicles/useOpenVehicle';
 
 const ACTIONS = [
   { route: 'Tracking', icon: 'locate', labelKey: 'file.track' },
@@ -21,7 +21,7 @@ interface VehicleActionsProps {
 export function VehicleActions({ vehicleId, canShare }: VehicleActionsProps): ReactNode {
   const { t } = useTranslation('vehicles');
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openVehicle = useOpenVehicle();
   const actions = ACTIONS.filter(({ route }) => canShare || route !== 'Share');
 
   return (
@@ -32,7 +32,7 @@ export function VehicleActions({ vehicleId, canShare }: VehicleActionsProps): Re
           <Card
             key={route}
             aria-label={t(labelKey)}
-            onPress={() => navigation.navigate(route, { vehicleId })}
+            onPress={() => openVehicle(route, vehicleId)}
             style={[styles.action, isPrimary && styles.primaryAction]}
           >
             <Icon name={icon} size={24} color={isPrimary ? 'onPrimary' : 'primary'} />

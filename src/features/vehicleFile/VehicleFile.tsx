@@ -24,7 +24,7 @@ import { VehicleSection } from './VehicleSection';
 
 interface VehicleFileProps {
   detailQuery: UseQueryResult<VehicleDetail>;
-  /** Available before the detail if the vehicle is in the cached fleet. */
+  /** Available before the detail if the vehicle is in a cached list. */
   summary: VehicleSummary | undefined;
 }
 

@@ -7,9 +7,9 @@ import { toCoordinate } from '../../components/map/coordinates';
 import { LocationMap } from '../../components/map/LocationMap';
 import { Banner, Card, Icon, Text } from '../../components/ui';
 import { joinDetails } from '../../lib/formatText';
-import { formatAge } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { createStyles, radii, spacing } from '../../theme';
+import { formatPositionAge } from '../vehicles/positionTime';
 import type { VehicleSummary } from '../vehicles/types';
 import { describeLocation, vehicleTypeIcons } from '../vehicles/vehicleAppearance';
 import { VehiclePhoto } from '../vehicles/VehiclePhoto';
@@ -83,7 +83,7 @@ function StatusLines({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
       </View>
       {position && (
         <Text variant="label" color="textSecondary" isTabular>
-          {joinDetails(road && district, formatAge((serverTime - Date.parse(position.ts)) / 1_000))}
+          {joinDetails(road && district, formatPositionAge(position, serverTime))}
         </Text>
       )}
     </View>

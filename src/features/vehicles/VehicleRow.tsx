@@ -4,26 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
-import { useConnectivity } from '../../context/connectivity';
 import { capitalizeText } from '../../lib/formatText';
-import { formatRelativeTime, formatTimestamp } from '../../lib/formatTime';
-import { useServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
+import { usePositionTimeText } from './positionTime';
 import type { VehicleSummary } from './types';
 import { describeLocation } from './vehicleAppearance';
 import { VehicleStateBadge } from './VehicleStateBadge';
 import { VehicleTile } from './VehicleTile';
 
-const CLOCK_INTERVAL_MS = 15_000;
-
-function PositionTime({ ts }: { ts: string }): ReactNode {
-  const serverTime = useServerTime(CLOCK_INTERVAL_MS);
-  // "Just now" would make a cached position look live.
-  const formatPositionTime = useConnectivity().isOnline ? formatRelativeTime : formatTimestamp;
+function PositionTime({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
+  const timeText = usePositionTimeText(vehicle);
+  if (!timeText) return null;
 
   return (
     <Text variant="caption" color="textSecondary">
-      {capitalizeText(formatPositionTime(ts, serverTime))}
+      {capitalizeText(timeText)}
     </Text>
   );
 }
@@ -49,7 +44,7 @@ export const VehicleRow = memo(function VehicleRow({ vehicle }: { vehicle: Vehic
           <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.address}>
             {describeLocation(vehicle)}
           </Text>
-          {vehicle.position && <PositionTime ts={vehicle.position.ts} />}
+          <PositionTime vehicle={vehicle} />
         </View>
       </View>
     </Card>
@@ -65,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xxs,
   },
   addressLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   address: { flex: 1 },

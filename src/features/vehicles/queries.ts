@@ -4,6 +4,7 @@ import { useApi } from '../../context/api';
 import { useCurrentUser } from '../../context/authentication';
 import { queryKeys } from '../../lib/queryKeys';
 import { fetchAllPages, unwrapData } from '../../services/api/client';
+import { findCachedVehicle } from './findCachedVehicle';
 import type { VehicleDetail, VehicleSummary } from './types';
 import { clearLostVehicles, shareUnchangedVehicles } from './vehicleCache';
 
@@ -44,8 +45,7 @@ export function useVehicle(vehicleId: string | undefined): UseQueryResult<Vehicl
   });
 }
 
-/** Reads the vehicle from the cached fleet, without a request or a subscription. */
+/** Reads the vehicle from the cache, without a request or a subscription. */
 export function useCachedSummary(vehicleId: string): VehicleSummary | undefined {
-  const fleet = useQueryClient().getQueryData<VehicleSummary[]>(queryKeys.vehicles.fleet);
-  return fleet?.find(({ id }) => id === vehicleId);
+  return findCachedVehicle(useQueryClient(), vehicleId);
 }

@@ -2,6 +2,7 @@ import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
 import { queryKeys } from '../../lib/queryKeys';
+import { listCachedVehicles } from './findCachedVehicle';
 import type { VehicleDetail, VehicleStatusUpdate, VehicleSummary } from './types';
 import { isPositionStale } from './vehicleStates';
 
@@ -86,9 +87,7 @@ export function clearLostVehicles(
   visibleVehicles: VehicleSummary[],
 ): void {
   const visibleIds = new Set(visibleVehicles.map(({ id }) => id));
-  const lostIds = queryClient
-    .getQueriesData<VehicleSummary | VehicleSummary[]>({ queryKey: queryKeys.vehicles.all })
-    .flatMap(([, data]) => data ?? [])
+  const lostIds = listCachedVehicles(queryClient)
     .map(({ id }) => id)
     .filter((id) => !visibleIds.has(id));
   if (lostIds.length > 0) clearVehicles(queryClient, lostIds);

@@ -1,8 +1,8 @@
 import type { VehicleState, VehicleSummary } from './types';
 
-export const STALE_POSITION_THRESHOLD_MS = 5 * 60_000;
+const STALE_POSITION_THRESHOLD_MS = 5 * 60_000;
 
-export type StateCounts = Record<VehicleState, number>;
+type StateCounts = Record<VehicleState, number>;
 
 export function isPositionStale(position: { ts: string }, serverTime: number): boolean {
   return serverTime - Date.parse(position.ts) > STALE_POSITION_THRESHOLD_MS;

@@ -58,6 +58,26 @@ it.each([
   expect(navigation.getCurrentRoute()).toMatchObject({ name, params });
 });
 
+it.each([
+  ['vehicle-1', ['Tabs', 'Tracking']],
+  ['vehicle-2', ['Tabs', 'Tracking', 'VehicleFile', 'Tracking']],
+])(
+  'above the tracking screen of %s, Track leaves the stack %j',
+  async (vehicleId, expectedNames) => {
+    const { navigation } = await renderFile();
+    const routes = [
+      { name: 'Tabs' },
+      { name: 'Tracking', params: { vehicleId } },
+      { name: 'VehicleFile', params },
+    ];
+    await act(async () => navigation.resetRoot({ routes }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Track' }));
+
+    expect(navigation.getRootState()?.routes.map(({ name }) => name)).toEqual(expectedNames);
+  },
+);
+
 it('calls the driver', async () => {
   const { services } = await renderFile();
 
