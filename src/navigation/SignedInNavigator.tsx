@@ -40,13 +40,13 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
           <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
           <Stack.Screen name="DepotPicker" component={DepotPickerScreen} />
         </Stack.Group>
         <Stack.Screen name="VehicleFile" component={VehicleFileScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
         <Stack.Screen name="Alarms" component={AlarmsScreen} />
-        <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Geofences" component={GeofencesScreen} />

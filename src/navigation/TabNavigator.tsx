@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { useCurrentUser } from '../context/authentication';
 import { useUnreadNoticeCount } from '../features/notices/useUnreadNoticeCount';
+import { useHasQueuedSosCall } from '../features/sos/useHasQueuedSosCall';
 import { useWaitingCalls } from '../features/sosDesk/queries';
 import { formatBadgeCount } from '../lib/formatText';
 import type { TabParamList } from '../lib/routes';
@@ -42,6 +43,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const { role } = useCurrentUser();
   const badgeCounts: Partial<Record<keyof TabParamList, number>> = {
+    Sos: useHasQueuedSosCall() ? 1 : 0,
     SosDesk: useWaitingCalls().length,
     Notices: useUnreadNoticeCount(),
   };
