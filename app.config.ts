@@ -13,12 +13,15 @@ const permissionPrompts = {
     NSCameraUsageDescription: 'Sweepline uses the camera to scan codes and photograph vehicles.',
     NSLocationWhenInUseUsageDescription:
       'Sweepline uses your location to send it with an SOS, show how far away a vehicle is, and find you on the map.',
+    // Never shown. The App Store requires it, because expo-location links Core Motion.
+    NSMotionUsageDescription: 'Sweepline does not read your motion or fitness activity.',
     NSPhotoLibraryUsageDescription: 'Sweepline adds the photo you choose to a vehicle’s file.',
   },
   zh: {
     NSCameraUsageDescription: 'Sweepline 使用相机扫描二维码和拍摄车辆照片。',
     NSLocationWhenInUseUsageDescription:
       'Sweepline 使用你的位置来随求救一起发送、显示你与车辆的距离，以及在地图上定位。',
+    NSMotionUsageDescription: 'Sweepline 不会读取你的运动与健身数据。',
     NSPhotoLibraryUsageDescription: 'Sweepline 会把你选择的照片添加到车辆档案。',
   },
 };
@@ -46,7 +49,11 @@ export const baseConfig: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionPrompts.en },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['tel'],
+      ...permissionPrompts.en,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -62,22 +69,25 @@ export const baseConfig: ExpoConfig = {
     // WRITE_EXTERNAL_STORAGE remains: expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
+    // Listed first, so that it runs after expo-notifications has added the entitlement.
+    ...(process.env.IOS_PERSONAL_TEAM === '1' ? ['./scripts/withoutPushEntitlement'] : []),
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'], android: ['en', 'zh'] } }],
+    // Android drops the resources of other locales, and libraries keep Chinese under zh-CN.
+    [
+      'expo-localization',
+      { supportedLocales: { ios: ['en', 'zh-Hans'], android: ['en', 'zh-CN'] } },
+    ],
     [
       'expo-location',
-      {
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],

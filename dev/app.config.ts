@@ -6,7 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { baseConfig } from '../app.config';
 
 // Native builds come from the root project, so its plugins and native settings are not needed.
-const { name, slug, scheme, version, userInterfaceStyle } = baseConfig;
+const { name, slug, scheme, version, userInterfaceStyle, ios, android } = baseConfig;
 
 const config: ExpoConfig = {
   name,
@@ -15,6 +15,9 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  // The `i` and `a` keys of the Expo CLI open the installed build by its identifier.
+  ios: { bundleIdentifier: ios?.bundleIdentifier },
+  android: { package: android?.package },
   web: { output: 'single' },
 };
 

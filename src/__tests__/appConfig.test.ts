@@ -1,4 +1,4 @@
-import { checkReleaseSettings } from '../../app.config';
+import { baseConfig, checkReleaseSettings } from '../../app.config';
 
 const validSettings = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
@@ -22,4 +22,11 @@ it.each([
   ['EXPO_PUBLIC_DEFAULT_COUNTRY', 'UK'],
 ])('rejects %s=%s', (name, value) => {
   expect(() => checkReleaseSettings({ ...validSettings, [name]: value })).toThrow(name);
+});
+
+it('keeps the zh-CN resources of Android libraries', () => {
+  expect(baseConfig.plugins).toContainEqual([
+    'expo-localization',
+    { supportedLocales: expect.objectContaining({ android: ['en', 'zh-CN'] }) },
+  ]);
 });
