@@ -26,6 +26,16 @@ const productionZone = {
   message: 'Production code must not import development or test code.',
 };
 
+/** Node and Chromium have these, so no test would fail. */
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
@@ -50,6 +60,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map((entry) => ({
+          ...entry,
+          message: 'Hermes lacks this API.',
+        })),
+      ],
     },
   },
   {
@@ -62,6 +79,10 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colour literals belong in src/theme.',
         },
+        ...['JSXExpressionContainer > Literal', 'JSXText[value=/\\S/]'].map((child) => ({
+          selector: `JSXElement[openingElement.name.name!=/Text$/] > ${child}`,
+          message: 'A phone renders a string only inside a Text element.',
+        })),
       ],
     },
   },
