@@ -23,7 +23,7 @@ const darkPalette: typeof lightPalette = {
 const MAIN_ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
 const STREET_CLASSES = ['tertiary', 'street', 'street_limited', 'link', 'motorway_link'];
 
-export interface BasemapSource {
+interface BasemapSource {
   id: string;
   url: string;
   layers: MapLayer[];

@@ -8,7 +8,7 @@ import type { Schemas } from '../../src/services/api/types';
 import { API_URL } from './environment';
 
 export type Session = Schemas['SignInResult'];
-export type SeededAccountName = keyof typeof devAccounts.accounts;
+type SeededAccountName = keyof typeof devAccounts.accounts;
 
 export const PASSWORD = devAccounts.password;
 export const DEPOT = { lat: 41.8857, lng: -87.6522 };

@@ -10,7 +10,7 @@ export interface InAppNotification {
   subject: NotificationSubject | undefined;
 }
 
-export interface NotificationQueue {
+interface NotificationQueue {
   /** The first element is on screen. */
   pending: InAppNotification[];
   /** A notification can arrive twice: over the socket and as a push. */
