@@ -31,7 +31,7 @@ interface CollectionScreenProps<Item> {
 /** The frame and the loading, empty, error and offline states of a list that a company owns. */
 export function CollectionScreen<Item>(props: CollectionScreenProps<Item>): ReactNode {
   const { title, query, emptyState, addLabel, onAdd, children: renderList } = props;
-  const { t } = useTranslation(['navigation', 'vehicles']);
+  const { t } = useTranslation(['navigation', 'common']);
   const company = useCurrentUser().companyName ?? '';
   const { isOnline } = useConnectivity();
   const count = query.data?.length;
@@ -40,7 +40,7 @@ export function CollectionScreen<Item>(props: CollectionScreenProps<Item>): Reac
   return (
     <Screen
       title={title}
-      subtitle={count ? t('vehicles:list.companyCount', { count, company }) : undefined}
+      subtitle={count ? t('common:companyCount', { count, company }) : undefined}
       action={
         count ? (
           <IconButton {...addButtonProps} variant="primary" accessibilityLabel={addLabel} />

@@ -18,6 +18,7 @@ export const common = {
   hidePassword: 'Hide password',
   countOfTotal: '{{count}} of {{total}}',
   numberCopied: 'The call didn’t start. {{number}} is copied.',
+  companyCount: '{{count}} in {{company}}',
   offlineEditing: 'Reconnect to make changes.',
   tooLong: 'Use {{maxLength}} characters or fewer',
   loadFailed: 'Couldn’t load this',
