@@ -42,6 +42,6 @@ test('a notice on app and SMS reaches the drivers and counts those with a phone'
     await secondApp.getButton(/Snow routes.*New/).click();
     await expect(secondApp.page.getByRole('heading', { name: 'Snow routes' })).toBeVisible();
     await secondApp.getButton('Back').click();
-    await expect(secondApp.getText('You’re up to date')).toBeVisible();
+    await expect(secondApp.getText('Nothing unread')).toBeVisible();
   });
 });

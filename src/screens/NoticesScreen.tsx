@@ -24,7 +24,7 @@ import { useServerTime } from '../lib/serverClock';
 import { spacing } from '../theme';
 
 export function NoticesScreen({ navigation }: TabScreenProps<'Notices'>): ReactNode {
-  const { t } = useTranslation('notices');
+  const { t } = useTranslation(['notices', 'navigation']);
   const isAdmin = useCurrentUser().role === 'admin';
   const { isOnline } = useConnectivity();
   const noticesQuery = useNotices();
@@ -50,7 +50,12 @@ export function NoticesScreen({ navigation }: TabScreenProps<'Notices'>): ReactN
         )
       }
     >
-      {noticesQuery.data && <ConnectivityBanner style={styles.banner} />}
+      {noticesQuery.data && (
+        <ConnectivityBanner
+          message={isAdmin ? t('navigation:connectivity.readOnly') : undefined}
+          style={styles.banner}
+        />
+      )}
       <QueryView query={noticesQuery} skeleton={<ListSkeleton />}>
         {(notices) =>
           notices.length === 0 ? (

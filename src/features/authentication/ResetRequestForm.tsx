@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Banner, Button, Card, ErrorBanner, FormContent, Text } from '../../components/ui';
+import { Banner, Button, Card, ErrorBanner, FormContent } from '../../components/ui';
 import { useFormMutation } from '../../components/useFormMutation';
 import { useServices } from '../../context/services';
 import { hasErrorCode } from '../../services/api/errors';
@@ -53,8 +53,13 @@ export function ResetRequestForm({
         </>
       }
     >
+      <Banner
+        tone="primary"
+        icon="key-outline"
+        title={t('requestTitle')}
+        message={t('requestMessage')}
+      />
       <Card>
-        <Text color="textSecondary">{t('requestMessage')}</Text>
         <IdentifierField
           control={form.control}
           name="identifier"

@@ -19,20 +19,20 @@ export function DriverCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <Avatar name={driver.name} />
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text weight="semibold" numberOfLines={2} style={styles.name}>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text weight="semibold" numberOfLines={2}>
             {driver.name}
           </Text>
-          {driver.vehiclePlate ? (
-            <Badge icon="truck" label={driver.vehiclePlate} />
-          ) : (
-            <Badge tone="neutral" label={t('noVehicle')} />
-          )}
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {formatContact(driver)}
+          </Text>
         </View>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {formatContact(driver)}
-        </Text>
+        {driver.vehiclePlate ? (
+          <Badge icon="truck" label={driver.vehiclePlate} />
+        ) : (
+          <Badge tone="neutral" label={t('noVehicle')} />
+        )}
       </View>
     </Card>
   );
@@ -40,13 +40,13 @@ export function DriverCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 14 },
-  text: { flex: 1, gap: spacing.xxs },
-  titleLine: {
+  content: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1, gap: spacing.xxs },
 });

@@ -29,10 +29,19 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
     options.push({ value: 'call', title: t('call'), subtitle, icon: 'call-outline' });
   }
   if (plate) {
-    options.push({ value: 'openVehicle', title: t('openVehicle', { plate }), icon: 'truck' });
+    options.push({
+      value: 'openVehicle',
+      title: t('openVehicle', { plate }),
+      icon: 'truck-outline',
+    });
   } else {
     const subtitle = t('assignmentHint');
-    options.push({ value: 'assignVehicle', title: t('assignVehicle'), subtitle, icon: 'truck' });
+    options.push({
+      value: 'assignVehicle',
+      title: t('assignVehicle'),
+      subtitle,
+      icon: 'truck-outline',
+    });
   }
   options.push({
     value: 'remove',

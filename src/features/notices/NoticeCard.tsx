@@ -30,7 +30,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactNode
           {notice.body.replace(/\s+/g, ' ')}
         </Text>
         <View style={styles.footer}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.byline}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.byline}>
             {joinDetails(capitalizeText(formatRelativeTime(notice.sentAt, now)), notice.senderName)}
           </Text>
           <NoticeBadge notice={notice} />

@@ -1,5 +1,5 @@
 export const authentication = {
-  tagline: 'Every truck in view. Every crew home safe.',
+  tagline: 'Every truck in view. Every\u00a0crew\u00a0home\u00a0safe.',
   fields: {
     name: 'Name',
     namePlaceholder: 'Your full name',
@@ -41,7 +41,8 @@ export const authentication = {
   },
   passwordReset: {
     title: 'Reset password',
-    requestMessage: 'Enter the phone number or email of your account, and we’ll send you a code.',
+    requestTitle: 'We’ll send you a code',
+    requestMessage: 'Enter the phone number or email that you sign in with.',
     sendCode: 'Send code',
     smsUnavailable: 'Text message codes aren’t available',
     smsUnavailableMessage: 'Use your email, or ask the command centre for help.',

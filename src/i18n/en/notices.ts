@@ -1,7 +1,7 @@
 export const notices = {
   title: 'Notices',
   unreadCount: '{{count}} unread',
-  allRead: 'You’re up to date',
+  allRead: 'Nothing unread',
   unread: 'New',
   allCompanies: 'All companies',
   empty: {

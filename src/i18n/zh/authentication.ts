@@ -44,7 +44,8 @@ export const authentication: Translation<typeof english> = {
   },
   passwordReset: {
     title: '重置密码',
-    requestMessage: '输入账号的手机号或邮箱，我们会向你发送验证码。',
+    requestTitle: '我们会向你发送验证码',
+    requestMessage: '请输入登录时使用的手机号或邮箱。',
     sendCode: '发送验证码',
     smsUnavailable: '暂不支持短信验证码',
     smsUnavailableMessage: '请改用邮箱，或联系指挥中心。',
