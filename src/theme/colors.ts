@@ -59,7 +59,7 @@ export const darkColors: Colors = {
   primary: '#7DA0FF',
   onPrimary: '#0B1222',
   primaryContainer: '#1D2B52',
-  primaryMuted: '#41568F',
+  primaryMuted: '#4C67B0',
   inverseSurface: '#1A2542',
   inverseSurfaceVariant: '#27365A',
   successContainer: '#10352A',
