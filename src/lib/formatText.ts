@@ -8,6 +8,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes the spaces non-breaking, so that `text` moves to the next line as a whole. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** The first character of the first and last words of `name`: "DR" for "Dana Reyes". */
 export function formatInitials(name: string): string {
   const initials = name
