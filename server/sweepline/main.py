@@ -12,3 +12,5 @@ settings = Settings()
 app = create_app(settings, create_senders(settings))
 # Start-up objects are never freed. Excluding them from garbage collection shortens its pauses.
 gc.freeze()
+# A gateway batch allocates tens of thousands of objects that reference counting alone frees.
+gc.set_threshold(50_000)

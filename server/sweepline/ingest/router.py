@@ -3,15 +3,15 @@ from collections import Counter
 from typing import Annotated
 
 import structlog
-from fastapi import APIRouter, Body, Depends
+from fastapi import APIRouter, Body, Depends, Request
 from pydantic import SkipValidation, ValidationError
 
 from sweepline.authentication import BearerCredentials
-from sweepline.config import SettingsDependency
+from sweepline.config import Settings
 from sweepline.errors import AuthenticationError, InvalidInputError, PayloadTooLargeError
 from sweepline.ingest.schemas import MAX_RECORD_COUNT, GatewayRecord, IngestResult, RejectedRecord
 from sweepline.ingest.service import MAX_CLOCK_SKEW, Outcome
-from sweepline.ingest.writer import RecordWriterDependency
+from sweepline.ingest.writer import RecordWriter
 
 logger = structlog.get_logger()
 router = APIRouter(prefix="/gateway", tags=["gateway"])
@@ -20,9 +20,9 @@ router = APIRouter(prefix="/gateway", tags=["gateway"])
 UnvalidatedBody = Annotated[SkipValidation[GatewayRecord | list[GatewayRecord]], Body()]
 
 
-async def authenticate_gateway(
-    credentials: BearerCredentials, settings: SettingsDependency
-) -> None:
+async def authenticate_gateway(credentials: BearerCredentials, request: Request) -> None:
+    # This module reads `app.state` directly: each dependency slows single-record requests.
+    settings: Settings = request.app.state.settings
     expected_key = settings.gateway_api_key.get_secret_value().encode()
     if not (credentials and secrets.compare_digest(credentials.credentials.encode(), expected_key)):
         raise AuthenticationError("The bearer token is not the gateway API key")
@@ -56,8 +56,9 @@ def validate_records(body: object) -> tuple[dict[int, GatewayRecord], dict[int, 
 
 
 @router.post("/positions", dependencies=[Depends(authenticate_gateway)])
-async def ingest_positions(body: UnvalidatedBody, writer: RecordWriterDependency) -> IngestResult:
+async def ingest_positions(body: UnvalidatedBody, request: Request) -> IngestResult:
     """Store one record or an array of records. A 200 response means that they are committed."""
+    writer: RecordWriter = request.app.state.record_writer
     records, reasons = validate_records(body)
     outcomes = await writer.write_records(list(records.values()))
     for (index, record), outcome in zip(records.items(), outcomes, strict=True):

@@ -4,9 +4,7 @@ import asyncio
 from collections import deque
 from collections.abc import Sequence
 from itertools import islice
-from typing import Annotated, NamedTuple
-
-from fastapi import Depends, Request
+from typing import NamedTuple
 
 from sweepline.database import SessionFactory, begin_with_timeout
 from sweepline.ingest.schemas import GatewayRecord
@@ -14,6 +12,8 @@ from sweepline.ingest.service import Outcome, ingest_records
 
 LARGE_REQUEST_RECORD_COUNT = 100
 TARGET_GROUP_RECORD_COUNT = 1000
+# Lets the clients that were just answered join the next group instead of the one after it.
+GROUPING_DELAY_SECONDS = 0.005
 
 
 class PendingRequest(NamedTuple):
@@ -62,11 +62,5 @@ class RecordWriter:
             else:
                 for request in group:
                     request.outcomes.set_result(list(islice(outcomes, len(request.records))))
-
-
-async def get_record_writer(request: Request) -> RecordWriter:
-    writer: RecordWriter = request.app.state.record_writer
-    return writer
-
-
-RecordWriterDependency = Annotated[RecordWriter, Depends(get_record_writer)]
+            if len(group) > 1 and len(records) < LARGE_REQUEST_RECORD_COUNT:
+                await asyncio.sleep(GROUPING_DELAY_SECONDS)
