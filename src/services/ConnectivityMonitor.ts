@@ -14,7 +14,8 @@ const ONLINE: Connectivity = { status: 'online', isOnline: true, offlineSince: n
 /** Combines the phone's network state with the outcome of requests. */
 export class ConnectivityMonitor {
   private isNetworkConnected = true;
-  private hasLastRequestFailed = false;
+  /** The outcome of the last request since the network state changed, if there was one. */
+  private isServerReachable: boolean | undefined;
   private lastResponseAt: number | null = null;
   private snapshot = ONLINE;
   private readonly listeners = new Set<() => void>();
@@ -27,22 +28,21 @@ export class ConnectivityMonitor {
   };
 
   recordNetworkState = (isConnected: boolean): void => {
-    // Failures without a network say nothing about the server.
-    if (isConnected && !this.isNetworkConnected) this.hasLastRequestFailed = false;
+    // Only a network that stays connected keeps the outcome of the last request valid.
+    if (!isConnected || !this.isNetworkConnected) this.isServerReachable = undefined;
     this.isNetworkConnected = isConnected;
     this.publishSnapshot();
   };
 
   /** A response overrides the network state, which can stay "offline" after backgrounding. */
   recordResponse(): void {
-    this.isNetworkConnected = true;
-    this.hasLastRequestFailed = false;
+    this.isServerReachable = true;
     this.lastResponseAt = Date.now();
     this.publishSnapshot();
   }
 
   recordFailure(): void {
-    this.hasLastRequestFailed = true;
+    this.isServerReachable = false;
     this.publishSnapshot();
   }
 
@@ -53,7 +53,7 @@ export class ConnectivityMonitor {
   }
 
   private buildSnapshot(): Connectivity {
-    if (this.isNetworkConnected && !this.hasLastRequestFailed) return ONLINE;
+    if (this.isServerReachable ?? this.isNetworkConnected) return ONLINE;
     return {
       status: this.isNetworkConnected ? 'serverUnreachable' : 'phoneOffline',
       isOnline: false,
