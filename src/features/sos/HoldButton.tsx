@@ -8,23 +8,26 @@ import { useServices } from '../../context/services';
 import { createStyles, radii, useTheme } from '../../theme';
 
 const HOLD_DURATION_SECONDS = 3;
-const RING_SIZE = 232;
 const RING_WIDTH = 8;
-const BUTTON_SIZE = 192;
+const REGULAR_SIZES = { ring: 232, button: 192, fontScaleLimit: COMPACT_FONT_SCALE_LIMIT };
+const SMALL_SIZES = { ring: 184, button: 152, fontScaleLimit: 1 };
 /** A finger that slips in a moving vehicle does not cancel the hold. */
 const PRESS_RETENTION_OFFSET = 80;
 
 interface HoldButtonProps {
   isHolding: boolean;
+  isSmall: boolean;
   onHoldChange: (isHolding: boolean) => void;
   onComplete: () => void;
 }
 
-export function HoldButton({ isHolding, onHoldChange, onComplete }: HoldButtonProps): ReactNode {
+export function HoldButton(props: HoldButtonProps): ReactNode {
+  const { isHolding, isSmall, onHoldChange, onComplete } = props;
   const { t } = useTranslation('sos');
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const sizes = isSmall ? SMALL_SIZES : REGULAR_SIZES;
 
   function completeHold(): void {
     haptics.playFeedback('warning');
@@ -58,7 +61,7 @@ export function HoldButton({ isHolding, onHoldChange, onComplete }: HoldButtonPr
         // With `isGrowing`, this value makes the arc grow clockwise.
         rotation="counterclockwise"
         duration={HOLD_DURATION_SECONDS}
-        size={RING_SIZE}
+        size={sizes.ring}
         strokeWidth={RING_WIDTH}
         strokeLinecap={isHolding ? 'round' : 'butt'}
         colors={colors.inverseText as ColorFormat}
@@ -67,7 +70,7 @@ export function HoldButton({ isHolding, onHoldChange, onComplete }: HoldButtonPr
         onComplete={completeHold}
       >
         {({ remainingTime }) => (
-          <View style={[styles.button, isHolding && styles.pressedButton]}>
+          <View style={[styles.button, { width: sizes.button }, isHolding && styles.pressedButton]}>
             <Text variant="display" color="onFill" allowFontScaling={false} style={styles.label}>
               {t('button.label')}
             </Text>
@@ -77,7 +80,7 @@ export function HoldButton({ isHolding, onHoldChange, onComplete }: HoldButtonPr
               color="onFill"
               align="center"
               isTabular
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              maxFontSizeMultiplier={sizes.fontScaleLimit}
             >
               {isHolding ? t('button.holding', { seconds: remainingTime }) : t('button.idle')}
             </Text>
@@ -92,8 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   // The timer remounts during the press, and a touch whose target unmounts reports no release.
   touchTarget: { pointerEvents: 'box-only', borderRadius: radii.full },
   button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -1,6 +1,6 @@
 import type { TimelineStep } from '../../components/ui';
 import { i18n } from '../../i18n';
-import { formatTime } from '../../lib/formatTime';
+import { formatCallTime } from './formatCallTime';
 import type { QueuedCall, SosCall } from './types';
 
 const t = i18n.getFixedT(null, 'sos');
@@ -15,14 +15,14 @@ function buildResponseStep(
 ): TimelineStep {
   if (!timestamp) return { title: t(`steps.${step}`), detail: t(`steps.${step}Pending`) };
   return {
-    title: t(`steps.${step}At`, { time: formatTime(timestamp) }),
+    title: t(`steps.${step}At`, { time: formatCallTime(timestamp) }),
     detail: name ? t(`steps.${step}By`, { name }) : undefined,
     marker: COMPLETED_MARKER,
   };
 }
 
 export function buildQueuedCallSteps(call: QueuedCall, now: number): TimelineStep[] {
-  const time = formatTime(call.request.triggeredAt);
+  const time = formatCallTime(call.request.triggeredAt);
   if (call.state === 'refused') {
     const title = t('steps.refusedAt', { time });
     return [{ title, detail: t('steps.refusedDetail'), marker: FAILED_MARKER }];
@@ -42,7 +42,7 @@ export function buildQueuedCallSteps(call: QueuedCall, now: number): TimelineSte
 
 export function buildSentCallSteps(call: SosCall): TimelineStep[] {
   const sentStep = {
-    title: t('steps.sentAt', { time: formatTime(call.createdAt) }),
+    title: t('steps.sentAt', { time: formatCallTime(call.createdAt) }),
     detail: t('steps.alerted', { count: call.alertedAdminCount }),
     marker: call.alertedAdminCount > 0 ? COMPLETED_MARKER : FAILED_MARKER,
   };

@@ -8,10 +8,11 @@ import { toCoordinate } from '../../components/map/coordinates';
 import { LocationMap } from '../../components/map/LocationMap';
 import { Button, ButtonRow, Card, Text } from '../../components/ui';
 import { usePhoneCall } from '../../components/usePhoneCall';
-import { joinDetails } from '../../lib/formatText';
-import { formatAge, formatDuration, formatTime } from '../../lib/formatTime';
+import { joinDetails, preventWrapping } from '../../lib/formatText';
+import { formatAge, formatDuration } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { createStyles, spacing } from '../../theme';
+import { formatCallTime } from '../sos/formatCallTime';
 import type { SosCall } from '../sos/types';
 import { NavigateButton } from '../tracking/NavigateButton';
 import { CallerSummary } from './CallerSummary';
@@ -53,8 +54,8 @@ export function OpenCallCard({ call, action }: OpenCallCardProps): ReactNode {
         {delaySeconds >= MIN_REPORTED_DELAY_SECONDS && (
           <Text variant="label" weight="medium" color="onWarningContainer">
             {t('delayed', {
-              time: formatTime(call.triggeredAt),
-              duration: formatDuration(delaySeconds),
+              time: formatCallTime(call.triggeredAt),
+              duration: preventWrapping(formatDuration(delaySeconds)),
             })}
           </Text>
         )}

@@ -25,6 +25,7 @@ export function OpenCallList(): ReactNode {
   const query = useOpenCalls();
   const acknowledgement = useCallAction('acknowledge');
   const [resolvingCall, setResolvingCall] = useState<SosCall>();
+  const isStale = !isOnline || query.isRefetchError;
 
   function acknowledgeCall(call: SosCall): void {
     acknowledgement
@@ -58,9 +59,9 @@ export function OpenCallList(): ReactNode {
           calls.length === 0 ? (
             <ScrollContent onRefresh={query.refetch}>
               <EmptyState
-                icon="shield-checkmark"
-                tone="success"
-                title={t('noOpenCalls.title')}
+                icon={isStale ? 'shield-outline' : 'shield-checkmark'}
+                tone={isStale ? 'neutral' : 'success'}
+                title={t(isStale ? 'noOpenCalls.staleTitle' : 'noOpenCalls.title')}
                 message={t('noOpenCalls.message')}
               />
               <ReachabilityWarnings />

@@ -14,7 +14,7 @@ import {
   ScrollContent,
   Text,
 } from '../../components/ui';
-import { capitalizeText } from '../../lib/formatText';
+import { capitalizeText, preventWrapping } from '../../lib/formatText';
 import { formatDayAndTime, formatDuration } from '../../lib/formatTime';
 import { useServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
@@ -55,7 +55,8 @@ export function ResolvedCallList(): ReactNode {
 function ResolvedCallCard({ call, now }: { call: SosCall; now: number }): ReactNode {
   const { t } = useTranslation('sosDesk');
   const name = call.resolvedByName;
-  const duration = formatDuration(differenceInSeconds(call.resolvedAt ?? now, call.triggeredAt));
+  const durationSeconds = differenceInSeconds(call.resolvedAt ?? now, call.triggeredAt);
+  const duration = preventWrapping(formatDuration(durationSeconds));
 
   return (
     <Card>

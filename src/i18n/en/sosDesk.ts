@@ -1,6 +1,6 @@
 export const sosDesk = {
   title: 'SOS desk',
-  offline: 'New calls won’t appear, and you can’t respond, until you reconnect.',
+  offline: 'Reconnect to see new calls and respond.',
   refetchFailed: {
     title: 'Couldn’t check for new calls',
     message: 'Sweepline keeps trying.',
@@ -10,6 +10,7 @@ export const sosDesk = {
   filters: { open: 'Open', openWithCount: 'Open {{count}}', resolved: 'Resolved' },
   noOpenCalls: {
     title: 'No open calls',
+    staleTitle: 'No calls when last checked',
     message: 'When a driver sends an SOS, it appears here and your phone vibrates.',
   },
   noResolvedCalls: {
@@ -21,7 +22,7 @@ export const sosDesk = {
   receivedBy: 'Received by {{name}}',
   resolvedAfter: 'Resolved after {{duration}}',
   resolvedByAfter: 'Resolved by {{name}} after {{duration}}',
-  delayed: 'Raised at {{time}}, but arrived {{duration}} later',
+  delayed: 'Raised {{time}}, but arrived {{duration}} later',
   mapLabel: 'Map of where {{name}} called from',
   sources: { phone: 'Phone location', terminal: 'Tracker position' },
   noPosition: 'Location unknown',

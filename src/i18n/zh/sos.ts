@@ -13,7 +13,7 @@ export const sos: Translation<typeof english> = {
   },
   confirmation: {
     title: '发出求救？',
-    message: '指挥中心会立即收到你的姓名、车辆和位置。',
+    message: '指挥中心会收到你的姓名、车辆和位置。',
     confirm: '发出求救',
   },
   vehicle: {
@@ -75,6 +75,7 @@ export const sos: Translation<typeof english> = {
   },
   keepOpen: '发出前请保持 Sweepline 打开',
   offline: '当前状态可能不是最新的',
+  atTime: '{{time}}',
   steps: {
     queuedAt: '{{time}} 等待发送',
     retrying: '{{seconds}} 秒后重试',

@@ -8,8 +8,9 @@ export const sosDesk: Translation<typeof english> = {
   openCount_other: '{{count}} 条求救未解决',
   filters: { open: '未解决', openWithCount: '未解决 {{count}}', resolved: '已解决' },
   noOpenCalls: {
-    title: '没有未解决的求救',
-    message: '驾驶员发出求救后会显示在这里，手机也会振动。',
+    title: '暂无待处理的求救',
+    staleTitle: '上次更新时没有求救',
+    message: '收到求救时，这里会显示并振动提醒。',
   },
   noResolvedCalls: {
     title: '还没有已解决的求救',

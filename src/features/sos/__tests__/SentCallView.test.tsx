@@ -101,3 +101,20 @@ it('links from the SOS button back to a call that is still open', async () => {
 
   expect(screen.getByText('SOS received')).toBeOnTheScreen();
 });
+
+describe('a call from yesterday that is still open', () => {
+  beforeEach(async () => {
+    await renderCall(buildSosCall({ createdAt: buildPastTimestamp(24 * 3600) }));
+    await screen.findByText('Your last SOS is still open');
+  });
+
+  it('does not cover the SOS button', async () => {
+    expect(await findSosButton()).toBeOnTheScreen();
+  });
+
+  it('shows its day', async () => {
+    await pressButton('View');
+
+    expect(screen.getByText(/^Sent yesterday/)).toBeOnTheScreen();
+  });
+});
