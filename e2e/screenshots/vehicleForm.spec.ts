@@ -49,7 +49,7 @@ test('saved vehicle', async ({ app, backend, page }) => {
   await app.getButton('Edit').click();
   await app.captureVariants('vehicleForm/edit');
 
-  await app.getButton(/^Driver/).click();
+  await captureSheet(app, /^Driver/, 'driver-picker-assigned');
   await page.getByRole('radio', { name: 'No driver' }).click();
   await expect(app.getText('Change the driver?')).toBeVisible();
   await app.captureScreen('vehicleForm/driver-change');
@@ -145,4 +145,14 @@ test('vehicle without a terminal', async ({ app, backend }) => {
   await app.getButton('Edit').click();
   await app.getText(/^No tracker is fitted/).waitFor();
   await app.captureScreen('vehicleForm/no-terminal');
+});
+
+test('camera denied', async ({ app, backend }) => {
+  await app.configureFakes({ qrScanner: { permission: 'blocked' } });
+  await app.launch(await backend.createAdmin());
+  await app.getButton('Add vehicle').click();
+  await app.getButton(/^Add a photo/).click();
+  await app.getButton(/^Take a photo/).click();
+  await app.getText('Camera access is off').waitFor();
+  await app.captureScreen('vehicleForm/camera-denied');
 });

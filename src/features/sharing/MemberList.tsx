@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
@@ -52,6 +53,7 @@ export function MemberList({ vehicleId, share }: { vehicleId: string; share: Sha
                 accessibilityLabel={t('members.remove', { name: member.name })}
                 isDisabled={!isOnline}
                 onPress={() => setSelectedMember(member)}
+                style={styles.removeButton}
               />
             }
           />
@@ -96,3 +98,5 @@ function RevocationSheet({ vehicleId, member, onClose }: RevocationSheetProps): 
     />
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { justifyContent: 'flex-end' } });

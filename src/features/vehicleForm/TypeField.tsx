@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components/ui';
 import { createStyles, radii, spacing } from '../../theme';
@@ -14,11 +14,14 @@ const TYPE_PAIRS: VehicleType[][] = [
   ['sweeper', 'compactor'],
   ['tanker', 'other'],
 ];
+/** The width of the longest label, so that the options are equally wide. */
+const LABEL_WIDTH = 66;
 
 export function TypeField({ control }: VehicleFieldProps): ReactNode {
   const { t } = useTranslation(['vehicleForm', 'vehicles']);
   const styles = useStyles();
   const { field } = useController({ control, name: 'type' });
+  const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
 
   function renderOption(type: VehicleType): ReactNode {
     const isSelected = type === field.value;
@@ -32,7 +35,7 @@ export function TypeField({ control }: VehicleFieldProps): ReactNode {
         style={[styles.option, isSelected && styles.selectedOption]}
       >
         <Icon name={vehicleTypeIcons[type]} size={24} color={color} />
-        <Text variant="caption" weight="medium" color={color} align="center" style={styles.label}>
+        <Text variant="caption" weight="medium" color={color} align="center" style={{ minWidth }}>
           {t(`vehicles:types.${type}`)}
         </Text>
       </Touchable>
@@ -52,7 +55,7 @@ export function TypeField({ control }: VehicleFieldProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: 6 },
+  pair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     flexGrow: 1,
     alignItems: 'center',
@@ -65,7 +68,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
-  // The width of the longest label, so that the options are equally wide.
-  label: { minWidth: 66 },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -21,7 +21,7 @@ export const vehicleForm = {
     library: 'Choose from library',
     remove: 'Remove photo',
     cameraOff: 'Camera access is off',
-    cameraOffMessage: 'Choose from your library, or allow the camera.',
+    cameraOffMessage: 'You can still use your library.',
     notSaved: 'The vehicle is saved, but its photo isn’t',
   },
   terminal: {
@@ -46,8 +46,10 @@ export const vehicleForm = {
   driver: {
     label: 'Driver',
     none: 'No driver',
-    assigned_one: '{{count}} driver has another vehicle. To move them, take them off it first.',
-    assigned_other: '{{count}} drivers have another vehicle. To move one, take them off it first.',
+    assigned_one:
+      '{{count}} driver has another vehicle. To choose them, unassign them there first.',
+    assigned_other:
+      '{{count}} drivers have another vehicle. To choose one, unassign them there first.',
     changeTitle: 'Change the driver?',
     changeMessage_one: 'When you save, {{count}} family member loses access to this vehicle.',
     changeMessage_other: 'When you save, {{count}} family members lose access to this vehicle.',

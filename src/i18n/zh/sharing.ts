@@ -5,7 +5,7 @@ export const sharing: Translation<typeof english> = {
   title: '与家属共享',
   thisVehicle: '该车辆',
   code: {
-    description: '扫描此码的人可以从现在起查看 {{plate}} 的位置和报警。',
+    description: '扫码即可查看 {{plate}} 此后的位置和报警。',
     replaced: '已生成新的共享码，旧码已失效。',
   },
   noCode: {
@@ -39,7 +39,7 @@ export const sharing: Translation<typeof english> = {
   join: {
     share: {
       title: '扫描共享码',
-      instruction: '请驾驶员在 Sweepline 中打开车辆并点按“共享”。',
+      instruction: '请驾驶员打开车辆档案，点按“共享”。',
       question: '关注这辆车？',
       consequence: '你将看到它的位置和报警，其驾驶员和所属公司会看到你的姓名。',
       confirm: '关注车辆',

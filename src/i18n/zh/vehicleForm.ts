@@ -24,7 +24,7 @@ export const vehicleForm: Translation<typeof english> = {
     library: '从相册选择',
     remove: '移除照片',
     cameraOff: '相机权限已关闭',
-    cameraOffMessage: '请从相册选择，或允许使用相机。',
+    cameraOffMessage: '你仍可从相册选择。',
     notSaved: '车辆已保存，但照片未保存',
   },
   terminal: {

@@ -18,14 +18,14 @@ async function selectAction(name: RegExp) {
   await pressButton(name);
 }
 
-it('shows the vehicle and the contact of each driver', async () => {
+it('shows the contact and the vehicle of each driver', async () => {
   await renderDrivers([buildDriver(), buildUnassignedDriver()]);
 
   expect(await screen.findByRole('button', { name: /Luis Ortega/ })).toHaveTextContent(
-    /SW-4821.*\+1 312 555 0102/,
+    /\+1 312 555 0102.*SW-4821/,
   );
   expect(screen.getByRole('button', { name: /Mei Chen/ })).toHaveTextContent(
-    /No vehicle.*mei@example.com/,
+    /mei@example.com.*No vehicle/,
   );
 });
 
