@@ -55,6 +55,7 @@ ROUTERS = [
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
+    state.settings.media_directory.mkdir(parents=True, exist_ok=True)
     async with AsyncExitStack() as stack:
         stack.push_async_callback(state.engine.dispose)
         async with state.session_factory() as session:
