@@ -78,7 +78,7 @@ function buildBasemap(palette: typeof lightPalette): Basemap {
       {
         id: 'basemap-road-names',
         type: 'symbol',
-        filter: ['all', ['>=', ['zoom'], 14], ['!=', ['get', 'class'], 'ferry']],
+        filter: ['>=', ['zoom'], 14],
         style: { ...labelStyle, symbolPlacement: 'line', symbolSpacing: 320, textSize: 11 },
       },
     ],

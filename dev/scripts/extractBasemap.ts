@@ -55,7 +55,8 @@ copyFileSync(WORKER_PATH, path.join(PUBLIC_DIRECTORY, path.basename(WORKER_PATH)
 
 for (const layerName of LAYER_NAMES) {
   const features = readdirSync(TILE_DIRECTORY).flatMap((fileName) =>
-    decodeLayer(fileName, layerName),
+    // A ferry route would become the address of a vehicle on a bridge.
+    decodeLayer(fileName, layerName).filter(({ properties }) => properties?.class !== 'ferry'),
   );
   const collection = featureCollection(
     layerName === 'place_label' ? selectDistricts(features) : features,
