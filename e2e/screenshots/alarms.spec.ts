@@ -48,6 +48,12 @@ test('alarm list and filters', async ({ app, backend }) => {
   await app.getText('Low voltage').waitFor();
   await app.captureVariants('alarms/list');
 
+  await app.setOnline(false);
+  await app.getText(/^Offline since/).waitFor();
+  await app.captureScreen('alarms/list-offline');
+  await app.setOnline(true);
+  await app.getText(/^Offline since/).waitFor({ state: 'hidden' });
+
   await app.getButton('Filter alarms').click();
   await app.captureVariants('alarms/filters');
   await app.getButton(/^Vehicle/).click();
@@ -57,10 +63,6 @@ test('alarm list and filters', async ({ app, backend }) => {
   await app.getButton('Tracker offline').click();
   await app.getText('No matching alarms').waitFor();
   await app.captureScreen('alarms/list-no-match');
-
-  await app.getButton('Show all alarms').click();
-  await app.setOnline(false);
-  await app.captureScreen('alarms/list-offline');
 });
 
 test('alarm list without content', async ({ app, backend }) => {

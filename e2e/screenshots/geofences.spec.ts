@@ -58,6 +58,7 @@ test('first geofence', async ({ app, backend, page }) => {
   await app.captureScreen('geofences/name');
   await app.getButton('Save area').click();
   await expect(app.getButton(/^Actions for/)).toBeVisible();
+  await expect(app.getText('Area saved')).toBeHidden();
   await app.captureVariants('geofences/long-name');
   await app.getButton(/^Actions for/).click();
   await app.getButton('Delete area').click();

@@ -122,7 +122,8 @@ test('slow and failed polls', async ({ app, backend }) => {
 test('a vehicle that is not cached', async ({ app, backend }) => {
   const { admin, vehicle } = await createOfficerAndVehicle(backend);
   await backend.sendRecords(vehicle, [{ event: 'tamper' }]);
-  await app.network.holdRequests(/^\/vehicles/);
+  await app.network.failRequests('/vehicles');
+  await app.network.holdRequests(TRACK_PATH);
   await app.launch(admin);
   await app.getButton(/^Alarms/).click();
   await app.getText('Tracker removed').click();

@@ -34,7 +34,12 @@ export function GeofenceEditorScreen({
 
   if (geofenceId && !geofence) {
     const missingState = (
-      <EmptyState icon="scan-outline" tone="neutral" title={t('editor.unavailable')}>
+      <EmptyState
+        icon="scan-outline"
+        tone="neutral"
+        title={t('editor.unavailable')}
+        message={t('editor.unavailableMessage')}
+      >
         <Button label={t('editor.showAll')} onPress={() => navigation.popTo('Geofences')} />
       </EmptyState>
     );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Screen, ScrollContent } from '../components/ui';
 import { useConnectivity } from '../context/connectivity';
@@ -23,6 +24,7 @@ export function VehicleFileScreen(props: StackScreenProps<'VehicleFile'>): React
       label={t('common:edit')}
       isDisabled={!isOnline}
       onPress={() => props.navigation.navigate('VehicleForm', { vehicleId })}
+      style={styles.editButton}
     />
   );
 
@@ -41,3 +43,7 @@ export function VehicleFileScreen(props: StackScreenProps<'VehicleFile'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { justifyContent: 'flex-end' },
+});

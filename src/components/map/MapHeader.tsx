@@ -55,6 +55,7 @@ export function MapHeader(props: MapHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
@@ -77,5 +78,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     columnGap: spacing.sm,
     marginRight: spacing.xs,
+    paddingVertical: 6,
   },
 });

@@ -5,8 +5,10 @@ import type { Coordinate, MapViewport } from '../../services/device/map';
 
 /** The width of the world at zoom 0, in points. */
 const WORLD_SIZE = 512;
-/** Room for a pin and its label at each edge, in points. */
-const EDGE_MARGIN = 56;
+/** Room for a pin and its label at each side, in points. */
+const SIDE_MARGIN = 56;
+/** Keeps the lowest pin above the map button. */
+const USABLE_HEIGHT_FRACTION = 0.7;
 
 /** Web Mercator y, as a fraction of the world's size. */
 function projectLatitude(lat: number): number {
@@ -17,9 +19,8 @@ function unprojectLatitude(y: number): number {
   return radiansToDegrees(Math.atan(Math.sinh(y * 2 * Math.PI)));
 }
 
-function getFittingZoom(worldFraction: number, length: number): number {
-  const usableLength = Math.max(length - 2 * EDGE_MARGIN, length * 0.7, 1);
-  return Math.log2(usableLength / (worldFraction * WORLD_SIZE));
+function getFittingZoom(worldFraction: number, usableLength: number): number {
+  return Math.log2(Math.max(usableLength, 1) / (worldFraction * WORLD_SIZE));
 }
 
 /**
@@ -34,8 +35,8 @@ export function fitViewport(
   const [west, south, east, north] = bbox(multiPoint(coordinates));
   const [southY, northY] = [projectLatitude(south), projectLatitude(north)];
   const zoom = Math.min(
-    getFittingZoom((east - west) / 360, size.width),
-    getFittingZoom(northY - southY, size.height),
+    getFittingZoom((east - west) / 360, size.width - 2 * SIDE_MARGIN),
+    getFittingZoom(northY - southY, size.height * USABLE_HEIGHT_FRACTION),
     maxZoom,
   );
   return {

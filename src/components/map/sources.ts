@@ -69,7 +69,11 @@ function buildOutline(vertices: Coordinate[]): Feature[] {
 }
 
 /** `vertices` is an open ring. Two vertices draw a line, and fewer draw nothing. */
-export function buildGeofenceSource(vertices: Coordinate[], colors: Colors): MapSource {
+export function buildGeofenceSource(
+  vertices: Coordinate[],
+  colors: Colors,
+  { hasIntersection = false } = {},
+): MapSource {
   return {
     id: 'geofence',
     data: featureCollection(buildOutline(vertices)),
@@ -77,9 +81,12 @@ export function buildGeofenceSource(vertices: Coordinate[], colors: Colors): Map
       {
         id: 'geofence-fill',
         type: 'fill',
-        style: { fillColor: colors.primary, fillOpacity: 0.12 },
+        // The renderer fills a self-intersecting polygon beyond its edges.
+        style: { fillColor: colors.primary, fillOpacity: hasIntersection ? 0 : 0.12 },
       },
-      buildLineLayer('geofence-outline', colors.primary, { width: 2.5 }),
+      buildLineLayer('geofence-outline', hasIntersection ? colors.error : colors.primary, {
+        width: 2.5,
+      }),
     ],
   };
 }

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 14, paddingBottom: spacing.md },
   lines: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6, rowGap: spacing.xs },
-  wrappingLine: { flexWrap: 'wrap' },
+  wrappingLine: { flexWrap: 'wrap', marginTop: spacing.xxs },
   title: { flex: 1 },
   location: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -39,6 +39,11 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
     return { fit, durationMs: CAMERA_DURATION_MS };
   }, [geofence, isPanned, lat, lng]);
 
+  const fileAction = {
+    accessibilityLabel: t('detail.openVehicle', { plate }),
+    onPress: () => navigation.navigate('VehicleFile', { vehicleId }),
+  };
+
   return (
     <View style={styles.map}>
       <MapCanvas
@@ -51,16 +56,13 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
       <MapHeader
         title={plate}
         subtitle={t(`vehicles:types.${alarm.vehicleType}`)}
+        titleAction={fileAction}
         onBack={() => navigation.goBack()}
         onLayout={handleHeaderLayout}
       >
-        <IconButton
-          icon="chevron-forward"
-          color="textSecondary"
-          accessibilityLabel={t('detail.openVehicle', { plate })}
-          onPress={() => navigation.navigate('VehicleFile', { vehicleId })}
-          style={styles.vehicleButton}
-        />
+        <View aria-hidden style={styles.chevron}>
+          <IconButton icon="chevron-forward" color="textSecondary" {...fileAction} />
+        </View>
       </MapHeader>
       {isPanned && (
         <MapButtonColumn insets={insets}>
@@ -77,5 +79,5 @@ export function AlarmMap({ alarm }: { alarm: PartialAlarm }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: '40%', marginBottom: -radii.sheet },
-  vehicleButton: { marginRight: -spacing.md },
+  chevron: { marginRight: -spacing.md },
 });

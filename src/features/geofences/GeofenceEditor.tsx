@@ -38,10 +38,10 @@ export function GeofenceEditor({ geofence, center, onSaved }: GeofenceEditorProp
 
   const hasIntersection = useMemo(() => isSelfIntersecting(vertices), [vertices]);
   const isValid = vertices.length >= MIN_VERTEX_COUNT && !hasIntersection;
-  const sources = useMemo(() => {
-    const outlineColors = hasIntersection ? { ...colors, primary: colors.error } : colors;
-    return [buildGeofenceSource(vertices, outlineColors)];
-  }, [vertices, hasIntersection, colors]);
+  const sources = useMemo(
+    () => [buildGeofenceSource(vertices, colors, { hasIntersection })],
+    [vertices, hasIntersection, colors],
+  );
 
   function finishEditing(geofenceId: string): void {
     setIsNameSheetVisible(false);

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../lib/formatMeasurement';
+import { preventWrapping } from '../../lib/formatText';
 import type { Coordinate } from '../../services/device/map';
 import { measurePerimeterKm } from './polygons';
 import type { Geofence } from './queries';
@@ -10,5 +11,6 @@ export function describeUsage({ vehicles }: Geofence): string {
 }
 
 export function describePerimeter(vertices: Coordinate[]): string {
-  return i18n.t('geofences:perimeter', { distance: formatDistance(measurePerimeterKm(vertices)) });
+  const distance = formatDistance(measurePerimeterKm(vertices));
+  return preventWrapping(i18n.t('geofences:perimeter', { distance }));
 }

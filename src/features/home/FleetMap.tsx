@@ -65,7 +65,7 @@ export function FleetMap({
       {shownVehicles.length > 0 && (
         <MapButtonColumn insets={insets}>
           <MapButton
-            icon="expand-outline"
+            icon={selection.hasSingleVehicle ? 'locate' : 'expand-outline'}
             accessibilityLabel={t('fitFleet')}
             onPress={selection.fitVehicles}
           />

@@ -14,6 +14,7 @@ export interface FleetSelection {
   /** The vehicles that have a position and pass the filter. */
   shownVehicles: LocatedVehicle[];
   selectedVehicle: VehicleSummary | undefined;
+  hasSingleVehicle: boolean;
   camera: CameraRequest | undefined;
   toggleStateFilter: (state: VehicleState) => void;
   selectVehicle: (vehicleId: string) => void;
@@ -86,6 +87,7 @@ export function useFleetSelection(vehicles: VehicleSummary[]): FleetSelection {
     stateFilter,
     shownVehicles,
     selectedVehicle,
+    hasSingleVehicle: onlyVehicle !== undefined,
     camera,
     toggleStateFilter: (state) => showVehicles(state === stateFilter ? undefined : state),
     selectVehicle,

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
 import { Button, Card, Divider, Text, Touchable } from '../../components/ui';
-import { joinDetails } from '../../lib/formatText';
+import { joinDetails, preventWrapping } from '../../lib/formatText';
 import { sizes, spacing, useTheme } from '../../theme';
 import { usePositionTimeText } from '../vehicles/positionTime';
 import type { VehicleSummary } from '../vehicles/types';
 import { useOpenVehicle } from '../vehicles/useOpenVehicle';
 import { VehicleAddress } from '../vehicles/VehicleAddress';
-import { VehicleTile } from '../vehicles/VehicleTile';
+import { VehicleRowTile } from '../vehicles/VehicleRowTile';
 import { splitPlate } from './plateMatch';
 
 interface MatchCardProps {
@@ -23,14 +23,13 @@ export function MatchCard({ vehicle, plateKey }: MatchCardProps): ReactNode {
   const { colors } = useTheme();
   const openVehicle = useOpenVehicle();
   const [before, match, after] = splitPlate(vehicle.plate, plateKey);
-  // Non-breaking spaces make the time wrap as a whole on a narrow screen.
-  const updateTime = usePositionTimeText(vehicle)?.replaceAll(' ', '\u00A0');
+  const updateTime = usePositionTimeText(vehicle);
 
   return (
     <Card style={styles.card}>
       <View style={styles.mainRow}>
         <Touchable style={styles.identity} onPress={() => openVehicle('VehicleFile', vehicle.id)}>
-          <VehicleTile vehicle={vehicle} />
+          <VehicleRowTile vehicle={vehicle} />
           <View style={styles.text}>
             <Text weight="semibold">
               {before}
@@ -38,7 +37,10 @@ export function MatchCard({ vehicle, plateKey }: MatchCardProps): ReactNode {
               {after}
             </Text>
             <Text variant="label" color="textSecondary">
-              {joinDetails(t(`vehicles:states.${vehicle.state}`), updateTime)}
+              {joinDetails(
+                t(`vehicles:states.${vehicle.state}`),
+                updateTime && preventWrapping(updateTime),
+              )}
             </Text>
           </View>
         </Touchable>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, IconButton, SegmentedControl, Text } from '../../components/ui';
 import { spacing } from '../../theme';
-import { formatRouteTime } from './format';
+import { formatRouteTime, isSingleDayRoute } from './format';
 import { PlayheadSummary } from './PlayheadSummary';
 import { Scrubber, type ScrubberMarks } from './Scrubber';
 import { findPlayhead, getTotalOffsetMs, type Timeline } from './timeline';
@@ -33,15 +33,14 @@ export function PlayerControls({
   const { t } = useTranslation('playback');
   const marks = useMemo(() => buildMarks(playback, timeline), [playback, timeline]);
   const totalOffsetMs = getTotalOffsetMs(timeline);
-  const timeText = formatRouteTime(playback, move.to.timeMs);
 
   return (
     <View>
-      <PlayheadSummary playhead={move.to} timeText={timeText} />
+      <PlayheadSummary playhead={move.to} isDayShown={!isSingleDayRoute(playback)} />
       <Scrubber
         progress={move.to.offsetMs / totalOffsetMs}
         durationMs={move.durationMs}
-        valueText={timeText}
+        valueText={formatRouteTime(playback, move.to.timeMs)}
         marks={marks}
         onSeek={(progress) => {
           player.pause();

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, Text } from '../../components/ui';
 import { formatSpeed } from '../../lib/formatMeasurement';
-import { formatDuration } from '../../lib/formatTime';
+import { capitalizeText, joinDetails } from '../../lib/formatText';
+import { formatDay, formatDuration, formatTime } from '../../lib/formatTime';
+import { getServerTime } from '../../lib/serverClock';
 import { spacing } from '../../theme';
 import { useAddress } from '../addresses/useAddress';
 import type { Playhead } from './timeline';
@@ -18,15 +20,19 @@ const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_
 
 export function PlayheadSummary({
   playhead,
-  timeText,
+  isDayShown,
 }: {
   playhead: Playhead;
-  timeText: string;
+  isDayShown: boolean;
 }): ReactNode {
   const { t } = useTranslation('playback');
   const [lng, lat] = useThrottledValue(playhead.coordinate, ADDRESS_LOOKUP_INTERVAL_MS);
   const address = useAddress({ lat, lng }).data?.address;
-  const { stop, isGap, speedKmh } = playhead;
+  const { timeMs, stop, isGap, speedKmh } = playhead;
+  const details = joinDetails(
+    isDayShown && capitalizeText(formatDay(timeMs, getServerTime())),
+    isGap ? t('gap.message') : (stop?.address ?? address),
+  );
 
   function describeMotion(): string {
     if (stop) return t('stoppedFor', { duration: formatDuration(stop.durationSeconds) });
@@ -37,8 +43,8 @@ export function PlayheadSummary({
   return (
     <View accessible>
       <View style={styles.line}>
-        <Text {...singleLineProps} variant="title" isTabular style={styles.time}>
-          {timeText}
+        <Text {...singleLineProps} variant="title" isTabular>
+          {formatTime(timeMs)}
         </Text>
         <Text
           {...singleLineProps}
@@ -52,7 +58,7 @@ export function PlayheadSummary({
         </Text>
       </View>
       <Text {...singleLineProps} variant="label" color="textSecondary">
-        {isGap ? t('gap.message') : (stop?.address ?? address ?? NO_BREAK_SPACE)}
+        {details || NO_BREAK_SPACE}
       </Text>
     </View>
   );
@@ -60,6 +66,5 @@ export function PlayheadSummary({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  time: { flexShrink: 1 },
   motion: { flex: 1 },
 });

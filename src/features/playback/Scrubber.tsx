@@ -129,7 +129,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   narrowMark: { width: 2, marginLeft: -1 },
   alarmMark: {
-    top: -2 * TRACK_HEIGHT,
+    // Above the thumb, which starts at the alarm when playback opens from it.
+    top: -3 * TRACK_HEIGHT,
     height: MARK_WIDTH,
     borderRadius: radii.full,
     backgroundColor: colors.error,

@@ -12,9 +12,13 @@ export function formatTimeRange(start: Timestamp, end: Timestamp): string {
   return capitalizeText(`${formatDayAndTime(start, now)} – ${endText}`);
 }
 
+export function isSingleDayRoute({ positions }: Playback): boolean {
+  return isSameDay(positions[0]!.ts, positions.at(-1)!.ts);
+}
+
 /** "9:48", or "3 Jan, 9:48" if the route covers more than one day. */
-export function formatRouteTime({ positions }: Playback, timestamp: Timestamp): string {
-  return isSameDay(positions[0]!.ts, positions.at(-1)!.ts)
+export function formatRouteTime(playback: Playback, timestamp: Timestamp): string {
+  return isSingleDayRoute(playback)
     ? formatTime(timestamp)
     : capitalizeText(formatDayAndTime(timestamp, getServerTime()));
 }

@@ -43,7 +43,7 @@ export function PositionStatistics({
     {
       label: t('lastUpdate'),
       value: formatPositionAge(position, serverTime),
-      flex: 1.3,
+      flex: 1.5,
       ...(isLive ? { dotColor: 'inverseSuccess' } : { valueColor: 'inverseWarning' }),
     },
   ];

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { toCoordinate } from '../../components/map/coordinates';
 import { COMPACT_FONT_SCALE_LIMIT, Text } from '../../components/ui';
 import { formatDistance } from '../../lib/formatMeasurement';
-import { joinDetails } from '../../lib/formatText';
+import { joinDetails, preventWrapping } from '../../lib/formatText';
 import type { Coordinates } from '../../services/device/types';
 import { spacing } from '../../theme';
 import type { VehicleSummary } from '../vehicles/types';
@@ -40,7 +40,7 @@ export function PositionSummary(props: PositionSummaryProps): ReactNode {
 
   function describeDistance(origin: Coordinates): string {
     const distanceKm = distance(toCoordinate(origin), toCoordinate(position));
-    return t('distance.value', { distance: formatDistance(distanceKm) });
+    return preventWrapping(t('distance.value', { distance: formatDistance(distanceKm) }));
   }
 
   const details = joinDetails(

@@ -1,11 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup, Text } from '../../components/ui';
-import { radii, sizes, spacing } from '../../theme';
+import type { MapInsets } from '../../services/device/map';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import type { VehicleSummary } from '../vehicles/types';
 import { describeLocation } from '../vehicles/vehicleAppearance';
+
+/** Fills the map area until the vehicle has loaded. */
+export function MapPlaceholder({ insets }: { insets: MapInsets }): ReactNode {
+  const { t } = useTranslation('tracking');
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.map, insets]}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <Text color="textSecondary">{t('locating')}</Text>
+    </View>
+  );
+}
 
 export function PanelSkeleton(): ReactNode {
   return (
@@ -34,5 +47,13 @@ export function NoPositionMessage({ vehicle }: { vehicle: VehicleSummary }): Rea
 }
 
 const styles = StyleSheet.create({
+  map: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   message: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

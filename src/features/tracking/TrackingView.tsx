@@ -19,7 +19,7 @@ import { getSignal } from './signal';
 import { SignalBadge } from './SignalBadge';
 import { TrackingBanners } from './TrackingBanners';
 import { TrackingMap } from './TrackingMap';
-import { NoPositionMessage, PanelSkeleton } from './TrackingPlaceholders';
+import { MapPlaceholder, NoPositionMessage, PanelSkeleton } from './TrackingPlaceholders';
 import { useOwnLocation } from './useOwnLocation';
 import type { Track } from './useTrack';
 
@@ -35,6 +35,7 @@ export function TrackingView({ track, isActive }: { track: Track; isActive: bool
   const ownLocation = useOwnLocation(isActive);
   const [top, handleHeaderLayout] = useMeasuredHeight();
   const [bottom, handlePanelLayout] = useMeasuredHeight();
+  const insets = { top, bottom };
 
   const { vehicle } = track;
   const signal = getSignal(track, isOnline, serverTime);
@@ -51,15 +52,12 @@ export function TrackingView({ track, isActive }: { track: Track; isActive: bool
 
   return (
     <>
-      {located ? (
-        <TrackingMap
-          {...located}
-          trail={track.trail}
-          ownLocation={ownLocation}
-          insets={{ top, bottom }}
-        />
-      ) : (
-        vehicle && 'depotLat' in vehicle && <DepotMap vehicle={vehicle} insets={{ top, bottom }} />
+      {!vehicle && <MapPlaceholder insets={insets} />}
+      {vehicle && !located && 'depotLat' in vehicle && (
+        <DepotMap vehicle={vehicle} insets={insets} />
+      )}
+      {located && (
+        <TrackingMap {...located} trail={track.trail} ownLocation={ownLocation} insets={insets} />
       )}
 
       <View style={styles.header} onLayout={handleHeaderLayout}>

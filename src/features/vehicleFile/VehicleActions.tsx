@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components/ui';
 import { createStyles, spacing } from '../../theme';
@@ -13,6 +13,9 @@ const ACTIONS = [
   { route: 'Alarms', icon: 'notifications-outline', labelKey: 'file.alarms' },
 ] as const;
 
+/** Fits the longest label at the default text size. */
+const MIN_ACTION_WIDTH = 60;
+
 interface VehicleActionsProps {
   vehicleId: string;
   canShare: boolean;
@@ -22,6 +25,7 @@ export function VehicleActions({ vehicleId, canShare }: VehicleActionsProps): Re
   const { t } = useTranslation('vehicles');
   const styles = useStyles();
   const openVehicle = useOpenVehicle();
+  const flexBasis = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   const actions = ACTIONS.filter(({ route }) => canShare || route !== 'Share');
 
   return (
@@ -33,7 +37,7 @@ export function VehicleActions({ vehicleId, canShare }: VehicleActionsProps): Re
             key={route}
             aria-label={t(labelKey)}
             onPress={() => openVehicle(route, vehicleId)}
-            style={[styles.action, isPrimary && styles.primaryAction]}
+            style={[styles.action, { flexBasis }, isPrimary && styles.primaryAction]}
           >
             <Icon name={icon} size={24} color={isPrimary ? 'onPrimary' : 'primary'} />
             <Text variant="caption" weight="medium" color={isPrimary ? 'onPrimary' : 'text'}>
@@ -50,10 +54,9 @@ const useStyles = createStyles(({ colors }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: {
     flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: 14,
   },
   primaryAction: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { toCoordinate } from '../../components/map/coordinates';
 import { LocationMap } from '../../components/map/LocationMap';
 import { Banner, Card, Icon, Text } from '../../components/ui';
-import { joinDetails } from '../../lib/formatText';
+import { joinDetails, preventWrapping } from '../../lib/formatText';
 import { useServerTime } from '../../lib/serverClock';
 import { createStyles, radii, spacing } from '../../theme';
 import { formatPositionAge } from '../vehicles/positionTime';
@@ -82,8 +82,8 @@ function StatusLines({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
         <VehicleStateBadge vehicle={vehicle} isDetailed={false} />
       </View>
       {position && (
-        <Text variant="label" color="textSecondary" isTabular>
-          {joinDetails(road && district, formatPositionAge(position, serverTime))}
+        <Text variant="label" color="textSecondary">
+          {joinDetails(road && district, preventWrapping(formatPositionAge(position, serverTime)))}
         </Text>
       )}
     </View>

@@ -9,8 +9,8 @@ import { spacing } from '../../theme';
 import { usePositionTimeText } from './positionTime';
 import type { VehicleSummary } from './types';
 import { describeLocation } from './vehicleAppearance';
+import { VehicleRowTile } from './VehicleRowTile';
 import { VehicleStateBadge } from './VehicleStateBadge';
-import { VehicleTile } from './VehicleTile';
 
 function PositionTime({ vehicle }: { vehicle: VehicleSummary }): ReactNode {
   const timeText = usePositionTimeText(vehicle);
@@ -34,7 +34,7 @@ export const VehicleRow = memo(function VehicleRow({ vehicle }: { vehicle: Vehic
       onPress={() => navigation.navigate('VehicleFile', { vehicleId: vehicle.id })}
       style={styles.card}
     >
-      <VehicleTile vehicle={vehicle} />
+      <VehicleRowTile vehicle={vehicle} />
       <View style={styles.lines}>
         <View style={styles.titleLine}>
           <Text weight="semibold">{vehicle.plate}</Text>

@@ -46,6 +46,7 @@ export const geofences = {
     undo: 'Undo',
     clear: 'Start over',
     unavailable: 'This area no longer exists',
+    unavailableMessage: 'An administrator deleted it.',
     showAll: 'Show all areas',
   },
   location: {

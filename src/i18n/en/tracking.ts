@@ -1,5 +1,6 @@
 export const tracking = {
   title: 'Live tracking',
+  locating: 'Finding the vehicle…',
   mapLabel: 'Map showing {{plate}} and its trail',
   depotMapLabel: 'Map showing the vehicle’s depot',
   openFile: 'Open the vehicle file for {{plate}}',

@@ -15,8 +15,8 @@ export const alarms: Translation<typeof english> = {
   states: { open: '待处理', acknowledged: '已确认', closed: '已关闭' },
   summary: {
     overspeed: '{{speed}}，限速 {{limit}}',
-    outsideFor: '已驶出 {{duration}}',
-    silentFor: '已失联 {{duration}}',
+    outsideFor: '已驶出{{duration}}',
+    silentFor: '已失联{{duration}}',
     backAfter: '{{duration}}后恢复',
     needsAdministrator: '需要管理员处理',
     closedBy: '由 {{name}} 关闭',
@@ -89,11 +89,11 @@ export const alarms: Translation<typeof english> = {
     note: '备注（选填）',
     noteHint: '备注仅管理员可见。',
     acknowledge: {
-      action: '确认',
+      action: '确认报警',
       title: '确认这条报警？',
       message: '同事会看到你正在处理。',
       placeholder: '你打算如何处理？',
-      confirm: '确认报警',
+      confirm: '确认这条报警',
       done: '报警已确认',
     },
     close: {

@@ -46,6 +46,7 @@ export const geofences: Translation<typeof english> = {
     undo: '撤销',
     clear: '重新绘制',
     unavailable: '此区域已不存在',
+    unavailableMessage: '管理员已将其删除。',
     showAll: '查看全部区域',
   },
   location: {

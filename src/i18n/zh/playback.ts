@@ -10,7 +10,7 @@ export const playback: Translation<typeof english> = {
   pause: '暂停',
   rateLabel: '播放速度',
   scrubberLabel: '回放时间',
-  stoppedFor: '停留 {{duration}}',
+  stoppedFor: '停留{{duration}}',
   gap: { title: '无信号', message: '这段轨迹没有记录' },
   totals: { distance: '里程', driving: '行驶时长', stops: '停留' },
   stopList: {

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const tracking: Translation<typeof english> = {
   title: '实时追踪',
+  locating: '正在定位车辆…',
   mapLabel: '显示 {{plate}} 及其轨迹的地图',
   depotMapLabel: '显示车辆所属车场的地图',
   openFile: '打开 {{plate}} 的档案',

@@ -43,6 +43,20 @@ it('shows the address and times of the stop on a day without movement', async ()
   expect(screen.getByText('W Oak St, Cabrini-Green Today, 7:10 – 7:40')).toBeOnTheScreen();
 });
 
+it('shows the day at the playhead when the route covers several days', async () => {
+  const { positions } = buildPlayback();
+  const previousDayPosition = { ...positions[0]!, ts: '2026-03-09T23:50:00Z' };
+  mockRoute(
+    'get',
+    PLAYBACK_PATH,
+    buildPlayback({ positions: [previousDayPosition, ...positions] }),
+  );
+
+  await renderPlayback({ start: '2026-03-09T12:00Z', end: '2026-03-10T09:00Z' });
+
+  expect(await screen.findByText('Yesterday · N Canal St, West Loop')).toBeOnTheScreen();
+});
+
 it('loads the route on retry after a failed request', async () => {
   mockRouteError('get', PLAYBACK_PATH, 500, 'internal_error');
   await renderPlayback();
