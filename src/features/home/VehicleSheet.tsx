@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, View, type ViewProps } from 'react-native';
@@ -10,6 +13,11 @@ import { VehicleCard } from './VehicleCard';
 interface VehicleSheetProps extends Pick<ViewProps, 'onLayout'> {
   vehicle: VehicleSummary;
   onClose: () => void;
+}
+
+/** Screen readers announce the default background as a slider named "Bottom Sheet". */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
 }
 
 export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps): ReactNode {
@@ -29,8 +37,11 @@ export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps):
     <BottomSheet
       // By default, VoiceOver treats the whole sheet as one element and cannot reach its buttons.
       accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       enablePanDownToClose
       handleComponent={null}
+      backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
       onClose={onClose}
     >
@@ -43,7 +54,12 @@ export function VehicleSheet({ vehicle, onClose, onLayout }: VehicleSheetProps):
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  background: { ...floatingShadow, borderRadius: radii.sheet, backgroundColor: colors.surface },
+  background: {
+    ...floatingShadow,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,

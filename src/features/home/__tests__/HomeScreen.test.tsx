@@ -135,6 +135,12 @@ describe('vehicle card', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name, params: { vehicleId: 'tanker' } });
   });
 
+  it('exposes no default accessibility label of the sheet library', async () => {
+    await renderHome([SWEEPER], 'driver');
+
+    expect(screen.queryAllByLabelText(/bottom sheet/i)).toHaveLength(0);
+  });
+
   it('follows the selected vehicle', async () => {
     await renderHome([SWEEPER, TANKER]);
     pressPin('sweeper');
