@@ -32,7 +32,8 @@ export function PositionSummary(props: PositionSummaryProps): ReactNode {
   const textProps = { maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
   function describeMotion(): string {
-    if (!isLive || motion === 'stale') return t(`lead.${addressKind}.lastSeen`);
+    const isMotionUnknown = !isLive || motion === 'stale' || position.speedKmh === null;
+    if (isMotionUnknown) return t(`lead.${addressKind}.lastSeen`);
     if (motion === 'parked' || position.heading === null) return t(`lead.${addressKind}.${motion}`);
     const direction = t(`directions.${getCompassPoint(position.heading)}`);
     return t(`lead.${addressKind}.heading`, { direction });

@@ -50,6 +50,14 @@ describe('position', () => {
     expect(screen.getByLabelText('Heading: –')).toBeOnTheScreen();
   });
 
+  it('does not describe a vehicle with an unknown speed as parked', async () => {
+    mockTrack([buildPosition({ speedKmh: null })]);
+
+    await renderLiveTracking();
+
+    expect(screen.getByText('Last seen on')).toBeOnTheScreen();
+  });
+
   it('names the district when no road is near', async () => {
     mockTrack([buildPosition({ speedKmh: 0 })], { road: null, district: 'Loop', address: 'Loop' });
 
