@@ -13,14 +13,13 @@ import {
   SectionHeader,
   SkeletonGroup,
 } from '../components/ui';
-import { useCurrentUser } from '../context/authentication';
-import { CodeCard, CodeCardSkeleton } from '../features/codes/CodeCard';
-import { JoinedDriverBanner } from '../features/drivers/JoinedDriverBanner';
-import { useDriverRequests, type DriverInvitation } from '../features/drivers/queries';
+import { CodeCardSkeleton } from '../features/codes/CodeCard';
+import { InvitationCard } from '../features/drivers/InvitationCard';
+import { useDriverRequests, useDrivers, type DriverInvitation } from '../features/drivers/queries';
 
 export function DriverInvitationScreen(): ReactNode {
   const { t } = useTranslation('drivers');
-  const company = useCurrentUser().companyName ?? '';
+  const { data: drivers } = useDrivers();
   // Unlike the mutation's data, this state keeps the current code while a new one is requested.
   const [invitation, setInvitation] = useState<DriverInvitation>();
   const {
@@ -50,12 +49,11 @@ export function DriverInvitationScreen(): ReactNode {
         ) : (
           <ConnectivityBanner message={t('invitation.offline')} />
         )}
-        <JoinedDriverBanner key={invitation?.code} />
         {invitation ? (
-          <CodeCard
+          <InvitationCard
+            key={invitation.code}
             {...invitation}
-            kind="driver"
-            description={t('invitation.description', { company })}
+            drivers={drivers}
             isRenewing={isPending}
             onRenew={requestCode}
           />

@@ -28,8 +28,8 @@ export const drivers = {
     stepsTitle: 'What the driver does',
     register: 'Creates a Sweepline account',
     join: 'Taps “Join as a driver”',
-    scan: 'Scans or types this code',
+    scan: 'Scans or types the code',
     joined: '{{name}} joined',
-    joinedMessage: 'Each code works once. Tap “New code” for the next driver.',
+    joinedMessage: 'You can now assign them a vehicle. The next driver needs a new code.',
   },
 } as const;

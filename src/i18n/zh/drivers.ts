@@ -30,8 +30,8 @@ export const drivers: Translation<typeof english> = {
     stepsTitle: '驾驶员的操作步骤',
     register: '注册 Sweepline 账号',
     join: '点按“以驾驶员身份加入”',
-    scan: '扫描或输入此邀请码',
+    scan: '扫描或输入邀请码',
     joined: '{{name}} 已加入',
-    joinedMessage: '每个邀请码只能使用一次，邀请下一位前请重新生成。',
+    joinedMessage: '现在可以为其分配车辆。邀请下一位需要新的邀请码。',
   },
 };

@@ -68,3 +68,13 @@ it('names a driver who joins while the code is displayed', async () => {
 
   expect(await screen.findByText('Mei Chen joined')).toBeOnTheScreen();
 });
+
+it('hides the code once a driver has joined', async () => {
+  await renderInvitation();
+  mockRoute('get', '/drivers', buildPage([buildDriver(), buildUnassignedDriver()]));
+
+  await sendServerMessage({ type: 'changed', topic: 'drivers' });
+
+  await screen.findByText('Mei Chen joined');
+  expect(screen.queryByText('K7QM 4XPD')).toBeNull();
+});
