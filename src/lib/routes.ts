@@ -62,7 +62,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 declare global {
   // React Navigation reads this interface to type `useNavigation`.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParamList {}

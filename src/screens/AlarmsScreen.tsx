@@ -56,7 +56,11 @@ export function AlarmsScreen({ route }: StackScreenProps<'Alarms'>): ReactNode {
             />
           ) : (
             <ScrollContent onRefresh={refreshAlarms}>
-              <NoAlarms isFiltered={isFiltered} onClearFilters={() => setFilters({})} />
+              <NoAlarms
+                isFiltered={isFiltered}
+                vehicleId={filters.vehicleId}
+                onClearFilters={() => setFilters({})}
+              />
             </ScrollContent>
           )
         }

@@ -4,23 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../components/ui';
 import { useCurrentUser } from '../../context/authentication';
+import { useVehicle } from '../vehicles/queries';
 
 interface NoAlarmsProps {
   isFiltered: boolean;
+  vehicleId: string | undefined;
   onClearFilters: () => void;
 }
 
-export function NoAlarms({ isFiltered, onClearFilters }: NoAlarmsProps): ReactNode {
+export function NoAlarms({ isFiltered, vehicleId, onClearFilters }: NoAlarmsProps): ReactNode {
   const { t } = useTranslation('alarms');
   const navigation = useNavigation();
   const isOfficer = useCurrentUser().role === 'officer';
+  const hasLimitedHistory = Boolean(useVehicle(vehicleId).data?.visibleSince);
 
   return isFiltered ? (
     <EmptyState
       icon="options-outline"
       tone="neutral"
       title={t('empty.filteredTitle')}
-      message={t('empty.filteredMessage')}
+      message={t(hasLimitedHistory ? 'empty.memberMessage' : 'empty.filteredMessage')}
     >
       <Button variant="tonal" label={t('filters.clear')} onPress={onClearFilters} />
     </EmptyState>

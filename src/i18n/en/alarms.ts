@@ -37,6 +37,7 @@ export const alarms = {
     officerMessage: 'Alarms for the vehicles you’ve tracked recently appear here.',
     action: 'Back to map',
     filteredTitle: 'No matching alarms',
+    memberMessage: 'You can see only the alarms that started after you joined this vehicle.',
     filteredMessage: 'Try another state, type or vehicle.',
   },
   detail: {

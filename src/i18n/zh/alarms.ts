@@ -40,6 +40,7 @@ export const alarms: Translation<typeof english> = {
     officerMessage: '你最近追踪过的车辆如有报警，会显示在这里。',
     action: '返回地图',
     filteredTitle: '没有符合条件的报警',
+    memberMessage: '你只能查看加入这辆车的共享之后发生的报警。',
     filteredMessage: '当前筛选条件下没有报警。',
   },
   detail: {

@@ -37,6 +37,15 @@ it('shows the type, vehicle, value, road, time and state of an alarm', async () 
   );
 });
 
+it('tells a share member that alarms from before joining are not listed', async () => {
+  mockAlarms();
+  mockRoute('get', '/vehicles/:id', { ...vehicle, visibleSince: buildPastTimestamp(60) });
+
+  await renderAlarms(vehicle.id);
+
+  expect(await screen.findByText(/started after you joined/)).toBeOnTheScreen();
+});
+
 it('shows one header for each day', async () => {
   const olderAlarm = buildAlarm({ id: 'alarm-3', startedAt: buildPastTimestamp(secondsInDay) });
   mockAlarms(buildAlarm(), tamperAlarm, olderAlarm);
