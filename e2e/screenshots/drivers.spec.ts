@@ -29,7 +29,8 @@ test('driver list', async ({ app, backend, page }) => {
 });
 
 test('first driver', async ({ app, backend, page }) => {
-  await openDrivers(app, await backend.createAdmin());
+  const admin = await backend.createAdmin();
+  await openDrivers(app, admin);
   await expect(app.getText('No drivers yet')).toBeVisible();
   await app.captureScreen('drivers/empty');
 
@@ -50,6 +51,12 @@ test('first driver', async ({ app, backend, page }) => {
   await app.captureVariants('drivers/long-name');
   await app.getButton(/María/).click();
   await app.captureScreen('drivers/menu-unassigned');
+  await app.getButton('Assign a vehicle').click();
+  await expect(app.getText('You have no vehicle without a driver.')).toBeVisible();
+  await app.captureScreen('drivers/assignment-empty');
+  const { plate } = await backend.createVehicle(admin);
+  await expect(app.getButton(new RegExp(plate))).toBeVisible();
+  await app.captureVariants('drivers/assignment');
   await app.getButton('Close').click();
 
   await app.network.holdRequests('/driver-invitations');

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState, List, SearchField } from '../../components/ui';
 import { spacing } from '../../theme';
+import { AssignVehicleSheet } from './AssignVehicleSheet';
 import { DriverCard } from './DriverCard';
 import { DriverMenu } from './DriverMenu';
 import { filterDrivers, MIN_SEARCHABLE_DRIVER_COUNT } from './filterDrivers';
@@ -19,6 +20,7 @@ export function DriverList({ drivers, onRefresh }: DriverListProps): ReactNode {
   const { t } = useTranslation('drivers');
   const [query, setQuery] = useState('');
   const [menuDriver, setMenuDriver] = useState<Driver | null>(null);
+  const [driverToAssign, setDriverToAssign] = useState<Driver | null>(null);
   const [driverToRemove, setDriverToRemove] = useState<Driver | null>(null);
   const isSearchVisible = drivers.length >= MIN_SEARCHABLE_DRIVER_COUNT || query !== '';
 
@@ -49,9 +51,13 @@ export function DriverList({ drivers, onRefresh }: DriverListProps): ReactNode {
       {menuDriver && (
         <DriverMenu
           driver={menuDriver}
+          onAssign={() => setDriverToAssign(menuDriver)}
           onRemove={() => setDriverToRemove(menuDriver)}
           onClose={() => setMenuDriver(null)}
         />
+      )}
+      {driverToAssign && (
+        <AssignVehicleSheet driver={driverToAssign} onClose={() => setDriverToAssign(null)} />
       )}
       {driverToRemove && (
         <RemoveDriverSheet driver={driverToRemove} onClose={() => setDriverToRemove(null)} />

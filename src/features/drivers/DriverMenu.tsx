@@ -12,11 +12,12 @@ type DriverAction = 'call' | 'openVehicle' | 'assignVehicle' | 'remove';
 
 interface DriverMenuProps {
   driver: Driver;
+  onAssign: () => void;
   onRemove: () => void;
   onClose: () => void;
 }
 
-export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): ReactNode {
+export function DriverMenu({ driver, onAssign, onRemove, onClose }: DriverMenuProps): ReactNode {
   const { name, phone, vehicleId, vehiclePlate: plate } = driver;
   const { t } = useTranslation('drivers');
   const navigation = useNavigation();
@@ -35,12 +36,11 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
       icon: 'truck-outline',
     });
   } else {
-    const subtitle = t('assignmentHint');
     options.push({
       value: 'assignVehicle',
-      title: t('assignVehicle'),
-      subtitle,
+      title: t('assignment.action'),
       icon: 'truck-outline',
+      ...editRowProps,
     });
   }
   options.push({
@@ -54,9 +54,7 @@ export function DriverMenu({ driver, onRemove, onClose }: DriverMenuProps): Reac
   function selectAction(action: DriverAction): void {
     if (action === 'call' && phone) callPhone(phone);
     if (action === 'openVehicle' && vehicleId) navigation.navigate('VehicleFile', { vehicleId });
-    if (action === 'assignVehicle') {
-      navigation.navigate('Tabs', { screen: 'Vehicles' }, { pop: true });
-    }
+    if (action === 'assignVehicle') onAssign();
     if (action === 'remove') onRemove();
   }
 

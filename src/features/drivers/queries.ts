@@ -23,9 +23,10 @@ export function useDrivers(): UseQueryResult<Driver[]> {
   });
 }
 
+/** Writes resolve once the driver list has been refetched. */
 interface DriverRequests {
   createInvitation: () => Promise<DriverInvitation>;
-  /** Resolves once the driver list has been refetched. */
+  assignVehicle: (driverId: string, vehicleId: string) => Promise<void>;
   removeDriver: (driverId: string) => Promise<void>;
 }
 
@@ -33,12 +34,21 @@ export function useDriverRequests(): DriverRequests {
   const api = useApi();
   const queryClient = useQueryClient();
 
+  function refetchLists(): Promise<void> {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.vehicles.all });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.drivers });
+  }
+
   return {
     createInvitation: () => unwrapData(api.POST('/driver-invitations')),
+    async assignVehicle(driverId, vehicleId) {
+      const params = { path: { vehicle_id: vehicleId } };
+      await api.PATCH('/vehicles/{vehicle_id}', { params, body: { driverId } });
+      await refetchLists();
+    },
     async removeDriver(driverId) {
       await api.DELETE('/drivers/{driver_id}', { params: { path: { driver_id: driverId } } });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.vehicles.all });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.drivers });
+      await refetchLists();
     },
   };
 }

@@ -6,7 +6,7 @@ import { Avatar, OptionSheet, SearchField, type SheetOption } from '../../compon
 import { filterDrivers, MIN_SEARCHABLE_DRIVER_COUNT } from '../drivers/filterDrivers';
 import { formatContact } from '../drivers/formatContact';
 import { useDrivers, type Driver } from '../drivers/queries';
-import { PickerFooter } from './PickerFooter';
+import { PickerFooter } from '../../components/PickerFooter';
 
 interface DriverPickerSheetProps {
   /** Undefined for a new vehicle. */

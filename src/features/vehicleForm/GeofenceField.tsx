@@ -8,7 +8,7 @@ import { describeUsage } from '../geofences/describeGeofence';
 import { GeofenceThumbnail } from '../geofences/GeofenceThumbnail';
 import { useGeofences, type Geofence } from '../geofences/queries';
 import type { VehicleFieldProps } from './formValues';
-import { PickerFooter } from './PickerFooter';
+import { PickerFooter } from '../../components/PickerFooter';
 import { PickerRow } from './PickerRow';
 import { useDepotValue } from './useDepotValue';
 

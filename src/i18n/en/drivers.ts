@@ -11,8 +11,12 @@ export const drivers = {
   },
   call: 'Call',
   openVehicle: 'Open {{plate}}',
-  assignVehicle: 'Assign a vehicle',
-  assignmentHint: 'Edit a vehicle and choose this driver',
+  assignment: {
+    action: 'Assign a vehicle',
+    sharingNote: 'If the vehicle is shared with family, assigning a driver ends that sharing.',
+    noVehicle: 'You have no vehicle without a driver.',
+    done: 'Vehicle assigned to {{name}}',
+  },
   removal: {
     action: 'Remove driver',
     title: 'Remove {{name}}?',

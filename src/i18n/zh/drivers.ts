@@ -14,8 +14,12 @@ export const drivers: Translation<typeof english> = {
   },
   call: '拨打电话',
   openVehicle: '查看 {{plate}}',
-  assignVehicle: '分配车辆',
-  assignmentHint: '编辑车辆并选择这位驾驶员',
+  assignment: {
+    action: '分配车辆',
+    sharingNote: '如果该车已与家属共享，分配驾驶员后共享将结束。',
+    noVehicle: '没有未分配驾驶员的车辆。',
+    done: '已为 {{name}} 分配车辆',
+  },
   removal: {
     action: '移除驾驶员',
     title: '移除 {{name}}？',

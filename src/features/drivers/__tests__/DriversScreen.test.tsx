@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDriver, buildUnassignedDriver } from '../../../../test/factories/drivers';
+import { buildVehicle } from '../../../../test/factories/vehicles';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { buildPage, mockRoute, mockRouteError } from '../../../../test/server';
@@ -77,12 +78,32 @@ it('copies the phone number on a device that cannot call', async () => {
   await waitFor(() => expect(services.clipboard.copyText).toHaveBeenCalledWith('+13125550102'));
 });
 
-it('opens the vehicle list for a driver who has no vehicle', async () => {
-  const { navigation } = await renderDrivers([buildUnassignedDriver({ name: 'Luis Ortega' })]);
+describe('assigning a vehicle', () => {
+  const driver = buildUnassignedDriver({ name: 'Luis Ortega' });
+  const vehicle = buildVehicle({ id: 'vehicle-2', plate: 'TK-2207', driverId: null });
 
-  await selectAction(/Assign a vehicle/);
+  beforeEach(async () => {
+    mockRoute(
+      'get',
+      '/vehicles',
+      buildPage([buildVehicle({ plate: 'CP-1094', driverId: 'driver-9' }), vehicle]),
+    );
+    await renderDrivers([driver]);
+    await selectAction(/Assign a vehicle/);
+  });
 
-  await waitFor(() => expect(navigation.getCurrentRoute()?.params).toEqual({ screen: 'Vehicles' }));
+  it('lists only the vehicles without a driver', async () => {
+    expect(await screen.findByText('TK-2207')).toBeOnTheScreen();
+    expect(screen.queryByText('CP-1094')).toBeNull();
+  });
+
+  it('saves the driver on the selected vehicle', async () => {
+    const requests = mockRoute('patch', '/vehicles/vehicle-2', vehicle);
+
+    await pressButton(/TK-2207/);
+
+    await waitFor(() => expect(requests[0]?.body).toEqual({ driverId: driver.id }));
+  });
 });
 
 it('opens the file of the assigned vehicle', async () => {

@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorBanner, RowGroupSkeleton, SkeletonGroup, Text } from '../../components/ui';
-import { useConnectivity } from '../../context/connectivity';
-import { spacing } from '../../theme';
+import { Button, ErrorBanner, RowGroupSkeleton, SkeletonGroup, Text } from './ui';
+import { useConnectivity } from '../context/connectivity';
+import { spacing } from '../theme';
 
 interface PickerFooterProps {
   /** The query that loads the picker's options. */
