@@ -10,8 +10,12 @@ export const MARKER_LABEL_SOURCE_ID = 'marker-label';
 
 const MAX_TURN_DURATION_MS = 500;
 
-function buildFrame(tail: Coordinate[], heading: number): FeatureCollection {
-  const markerPoint = point(tail.at(-1)!, { heading });
+function buildFrame(
+  coordinate: Coordinate,
+  heading: number,
+  tail: Coordinate[],
+): FeatureCollection {
+  const markerPoint = point(coordinate, { heading });
   return featureCollection<Geometry>(
     tail.length > 1 ? [lineString(tail), markerPoint] : [markerPoint],
   );
@@ -22,16 +26,18 @@ export function useMarkerAnimation(
   marker: MapMarker,
   drawFrame: (frame: FeatureCollection, isLast: boolean) => void,
 ): void {
-  const drawnPose = useRef<{ coordinate: Coordinate; heading: number }>(null);
-  const destination = useRef(marker.coordinate);
+  const drawnHeading = useRef(marker.heading);
+  /** From the drawn coordinate to the destination. An interrupting move travels it first. */
+  const remainingPath = useRef([marker.coordinate]);
 
   const startMove = useEffectEvent(() => {
     const { coordinate, heading, waypoints = [], tailStart } = marker;
-    const origin = drawnPose.current ?? marker;
+    const startHeading = drawnHeading.current;
     // New waypoints to the same destination only redraw the tail.
-    const isNewDestination = String(coordinate) !== String(destination.current);
+    const isNewDestination = String(coordinate) !== String(remainingPath.current.at(-1));
     const durationMs = isNewDestination ? marker.durationMs : 0;
-    const path = [...(durationMs > 0 ? [origin.coordinate] : []), ...waypoints, coordinate];
+    const previousPath = durationMs > 0 ? remainingPath.current : [];
+    const path = [...previousPath, ...waypoints, coordinate];
     const startTime = performance.now();
     let frameId = 0;
 
@@ -41,17 +47,19 @@ export function useMarkerAnimation(
       const getProgress = (totalMs: number) => (elapsedMs >= totalMs ? 1 : elapsedMs / totalMs);
       const travelledPath = slicePath(path, getProgress(durationMs));
       const turnProgress = getProgress(Math.min(durationMs, MAX_TURN_DURATION_MS));
-      const frameHeading = interpolateHeading(origin.heading, heading, turnProgress);
+      const drawnCoordinate = travelledPath.at(-1)!;
+      // `previousPath` lies before `tailStart`; joining them would draw a line that was not driven.
+      const tail = [
+        ...(tailStart ? [tailStart] : previousPath.slice(-1)),
+        ...travelledPath.slice(previousPath.length),
+      ];
 
-      drawnPose.current = { coordinate: travelledPath.at(-1)!, heading: frameHeading };
-      drawFrame(
-        buildFrame(tailStart ? [tailStart, ...travelledPath] : travelledPath, frameHeading),
-        isLast,
-      );
+      drawnHeading.current = interpolateHeading(startHeading, heading, turnProgress);
+      remainingPath.current = [drawnCoordinate, ...path.slice(travelledPath.length - 1)];
+      drawFrame(buildFrame(drawnCoordinate, drawnHeading.current, tail), isLast);
       if (!isLast) frameId = requestAnimationFrame(advanceFrame);
     }
 
-    destination.current = coordinate;
     advanceFrame();
     return () => cancelAnimationFrame(frameId);
   });

@@ -103,6 +103,31 @@ it('continues from where it is drawn when a move is interrupted', async () => {
   expect(getLastFrame().coordinate).toEqual([0, expect.closeTo(0.5, 1)]);
 });
 
+it('completes the path of an interrupted move instead of cutting its corner', async () => {
+  const moveMarker = await renderMarker();
+  moveMarker({ coordinate: [0, 1] });
+  await advanceTime(500);
+
+  moveMarker({ coordinate: [1, 1] });
+  await advanceTime(200);
+
+  expect(getLastFrame().coordinate).toEqual([0, expect.closeTo(0.8, 1)]);
+});
+
+it('leaves the rest of an interrupted move out of the tail', async () => {
+  const moveMarker = await renderMarker();
+  moveMarker({ coordinate: [0, 1] });
+  await advanceTime(500);
+
+  moveMarker({ coordinate: [1, 1], tailStart: [0, 1] });
+  await advanceTime(1100);
+
+  expect(getLastFrame().tail).toEqual([
+    [0, 1],
+    [1, 1],
+  ]);
+});
+
 it('jumps with a tail from tailStart when the duration is 0', async () => {
   const moveMarker = await renderMarker();
 
