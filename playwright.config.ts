@@ -28,7 +28,7 @@ function findChromium(): string {
 const temporaryServers: PlaywrightTestConfig['webServer'] = [
   {
     name: 'App',
-    command: `npx expo export dev --platform web --clear && npx expo serve dev/dist --port ${TEMPORARY_APP_PORT}`,
+    command: `(cd dev && npx expo export --platform web --clear) && npx expo serve dev/dist --port ${TEMPORARY_APP_PORT}`,
     env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: APP_URL,
     timeout: SERVER_START_TIMEOUT_MS,

@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 
 const AWAY_FROM_DEPOT = { lat: DEPOT.lat + 0.005 };
 
-test('check 2: a terminal that is silent for 11 minutes raises an alarm and a push', async ({
+test('a terminal that is silent for 11 minutes raises an alarm and a push', async ({
   app,
   backend,
 }) => {
@@ -23,7 +23,7 @@ test('check 2: a terminal that is silent for 11 minutes raises an alarm and a pu
     .toContainEqual(expect.objectContaining({ userId: admin.user.id, title: 'Tracker offline' }));
 });
 
-test('check 3: 65 km/h for 40 s at a limit of 60 raises one alarm', async ({ app, backend }) => {
+test('65 km/h for 40 s at a limit of 60 raises one alarm', async ({ app, backend }) => {
   const admin = await backend.createAdmin();
   const vehicle = await backend.createVehicle(admin, { speedLimitKmh: 60 });
   await openAlarms(app, admin);
@@ -34,10 +34,7 @@ test('check 3: 65 km/h for 40 s at a limit of 60 raises one alarm', async ({ app
   expect(await listAlarms(backend, admin, 'overspeed')).toHaveLength(1);
 });
 
-test('check 4: an overtime alarm stays open until an administrator closes it', async ({
-  app,
-  backend,
-}) => {
+test('an overtime alarm stays open until an administrator closes it', async ({ app, backend }) => {
   const admin = await backend.createAdmin();
   const vehicle = await backend.createVehicle(admin);
   await backend.sendRecords(vehicle, [
