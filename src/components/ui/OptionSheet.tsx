@@ -9,7 +9,7 @@ import { Sheet, type SheetProps } from './Sheet';
 
 export interface SheetOption<Value> extends Pick<
   RowProps,
-  'title' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'isDisabled'
+  'title' | 'titleColor' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'isDisabled'
 > {
   value: Value;
 }

@@ -48,6 +48,7 @@ export function DriverMenu({ driver, onAssign, onRemove, onClose }: DriverMenuPr
     title: t('removal.action'),
     icon: 'person-remove-outline',
     tone: 'error',
+    titleColor: 'onErrorContainer',
     ...editRowProps,
   });
 

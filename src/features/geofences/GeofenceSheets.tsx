@@ -49,6 +49,7 @@ export function GeofenceSheets(props: GeofenceSheetsProps): ReactNode {
             title: t('deletion.action'),
             icon: 'trash-outline',
             tone: 'error',
+            titleColor: 'onErrorContainer',
             ...editRowProps,
           },
         ]}

@@ -69,6 +69,7 @@ export function PhotoField({ savedPhotoUrl, change, onChange }: PhotoFieldProps)
       title: t('photo.remove'),
       icon: 'trash-outline',
       tone: 'error',
+      titleColor: 'onErrorContainer',
     });
   }
 
