@@ -52,7 +52,7 @@ test('first driver', async ({ app, backend, page }) => {
   await app.getButton(/María/).click();
   await app.captureScreen('drivers/menu-unassigned');
   await app.getButton('Assign a vehicle').click();
-  await expect(app.getText('You have no vehicle without a driver.')).toBeVisible();
+  await expect(app.getText('No vehicle is free to assign.')).toBeVisible();
   await app.captureScreen('drivers/assignment-empty');
   const { plate } = await backend.createVehicle(admin);
   await expect(app.getButton(new RegExp(plate))).toBeVisible();

@@ -14,7 +14,7 @@ export const drivers = {
   assignment: {
     action: 'Assign a vehicle',
     sharingNote: 'If the vehicle is shared with family, assigning a driver ends that sharing.',
-    noVehicle: 'You have no vehicle without a driver.',
+    noVehicle: 'No vehicle is free to assign.',
     done: 'Vehicle assigned to {{name}}',
   },
   removal: {

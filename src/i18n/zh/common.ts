@@ -21,7 +21,7 @@ export const common: Translation<typeof english> = {
   hidePassword: '隐藏密码',
   countOfTotal: '{{count}} / {{total}}',
   numberCopied: '电话未拨出，已复制号码 {{number}}。',
-  companyCount: '共 {{count}} 个 · {{company}}',
+  companyCount: '总数 {{count}} · {{company}}',
   offlineEditing: '恢复连接后才能修改。',
   tooLong: '最多 {{maxLength}} 个字符',
   loadFailed: '加载失败',

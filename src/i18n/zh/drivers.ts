@@ -17,7 +17,7 @@ export const drivers: Translation<typeof english> = {
   assignment: {
     action: '分配车辆',
     sharingNote: '如果该车已与家属共享，分配驾驶员后共享将结束。',
-    noVehicle: '没有未分配驾驶员的车辆。',
+    noVehicle: '暂无可分配的车辆。',
     done: '已为 {{name}} 分配车辆',
   },
   removal: {
