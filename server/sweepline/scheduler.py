@@ -44,6 +44,8 @@ async def run_scheduler(jobs: Sequence[Job], context: JobContext) -> AsyncIterat
     running_tasks: set[asyncio.Future[None]] = set()
 
     async def run_job(job: Job) -> None:
+        if context.is_stopping.is_set():
+            return
         task = asyncio.ensure_future(job.run(context))
         running_tasks.add(task)
         task.add_done_callback(running_tasks.discard)
