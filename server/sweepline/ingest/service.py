@@ -124,7 +124,8 @@ async def ingest_records(session: AsyncSession, records: Sequence[GatewayRecord]
         else:
             late_positions[index] = build_position_row(vehicle, record, point)
         if has_new_event:
-            vehicle.add_transition(evaluate_tamper(record.event), min(record.ts, now))
+            event_ts = now if record.ts > max_ts else record.ts
+            vehicle.add_transition(evaluate_tamper(record.event), event_ts)
 
     if new_positions:
         await connection.execute(INSERT_POSITIONS, build_array_parameters(new_positions))
